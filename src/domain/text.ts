@@ -1,0 +1,41 @@
+// Soft hyphen, zero-width space, direction marks and word joiner: invisible in pasted text.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const APOSTROPHES = /[\u2018\u2019\u02BC\u2032`\u00B4]/g;
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
+const UNDECOMPOSED_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** Returns `text` as one trimmed NFC line with single spaces. */
+export function normalizeLine(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Names and tags with equal keys differ only in case, spacing, Unicode form or apostrophes. */
+export function getMatchKey(text: string): string {
+  return normalizeLine(text).replace(APOSTROPHES, "'").toLowerCase();
+}
+
+/** The match key without accents, for substring search. */
+export function getSearchKey(text: string): string {
+  return getMatchKey(text)
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
+}
+
+export function compareText(first: string, second: string): number {
+  return collator.compare(first, second);
+}
