@@ -1,0 +1,29 @@
+import type { CollectionName } from '../../domain/logbook';
+
+export const SCHEMA_VERSION_KEY = 'schemaVersion';
+export const PREFERENCES_KEY = 'preferences';
+
+export const SLOTS = ['a', 'b'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export type LiveRecordName = 'liveBout' | 'liveSession';
+
+export function getOtherSlot(slot: Slot): Slot {
+  return slot === 'a' ? 'b' : 'a';
+}
+
+export function getPageCountKey(slot: Slot, name: CollectionName): string {
+  return `${slot}/${name}`;
+}
+
+export function getPageKey(slot: Slot, name: CollectionName, pageIndex: number): string {
+  return `${slot}/${name}/${pageIndex}`;
+}
+
+export function getLiveRecordKey(slot: Slot, name: LiveRecordName): string {
+  return `${slot}/${name}`;
+}
+
+export function filterSlotKeys(keys: readonly string[], slot: Slot): string[] {
+  return keys.filter((key) => key.startsWith(`${slot}/`));
+}
