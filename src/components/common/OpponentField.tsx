@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getRecentOpponents, searchOpponents } from '../../domain/opponent/history';
+import { findOpponentByName } from '../../domain/opponent/opponent';
+import { useLogbook } from '../../hooks/useAppStore';
+import { spacing } from '../../theme';
+import { Chip, ChipScroller, TextField, type TextFieldProps } from '../ui';
+
+const SUGGESTION_COUNT = 8;
+
+type OpponentFieldProps = Pick<
+  TextFieldProps,
+  'label' | 'value' | 'onChangeText' | 'error' | 'ref' | 'autoFocus' | 'onSubmitEditing'
+>;
+
+/** A name input that suggests recent opponents, or those that match the partly typed name. */
+export function OpponentField(props: OpponentFieldProps): ReactElement {
+  const { value, onChangeText } = props;
+  const { t } = useTranslation();
+  const logs = useLogbook((logbook) => logbook.logs);
+  const opponents = useLogbook((logbook) => logbook.opponents);
+  const selectedOpponent = useMemo(() => findOpponentByName(opponents, value), [opponents, value]);
+  const query = selectedOpponent ? '' : value;
+  const suggestions = useMemo(
+    () => getRecentOpponents(logs, searchOpponents(opponents, query), SUGGESTION_COUNT),
+    [logs, opponents, query],
+  );
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        {...props}
+        icon="person-outline"
+        placeholder={t('fencing.opponentPlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        isClearable
+      />
+      {suggestions.length > 0 && (
+        <ChipScroller>
+          {suggestions.map((opponent) => {
+            const isSelected = opponent === selectedOpponent;
+            return (
+              <Chip
+                key={opponent.id}
+                role="radio"
+                text={opponent.name}
+                isSelected={isSelected}
+                onPress={() => onChangeText(isSelected ? '' : opponent.name)}
+              />
+            );
+          })}
+        </ChipScroller>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+export function BoutMonitor(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SessionMonitor(): null {
+  return null;
+}

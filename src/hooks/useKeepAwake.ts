@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useServices } from './useServices';
+
+export function useKeepAwake(tag: string, isActive: boolean): void {
+  const { keepAwake } = useServices();
+  useEffect(() => {
+    if (!isActive) return;
+    keepAwake.activate(tag);
+    return () => keepAwake.deactivate(tag);
+  }, [keepAwake, tag, isActive]);
+}

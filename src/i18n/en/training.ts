@@ -1,0 +1,8 @@
+export const training = {
+  title: 'Training',
+  empty: {
+    title: 'Create your first template',
+    message: 'Line up work and rest once. Sixte signals each change while you keep moving.',
+    action: 'New template',
+  },
+} as const;
