@@ -1,0 +1,88 @@
+export const CLUB_FENCERS = [
+  'Moreau',
+  'Kovács',
+  'Tanaka',
+  'Okafor',
+  'Lindqvist',
+  'Rossi',
+  'O’Neill',
+  'Haddad',
+  'Novak',
+  'Whitfield',
+];
+export const GIVEN_NAMES = [
+  'Ana',
+  'Ben',
+  'Chloé',
+  'Dev',
+  'Elif',
+  'Finn',
+  'Greta',
+  'Hugo',
+  'Inès',
+  'Jonas',
+  'Kei',
+  'Lucía',
+  'Mateo',
+  'Nora',
+  'Omar',
+  'Pia',
+  'Ravi',
+  'Søren',
+  'Tess',
+  'Yuna',
+];
+export const FAMILY_NAMES = [
+  'Adler',
+  'Bianchi',
+  'Costa',
+  'Dubois',
+  'Eriksen',
+  'Farrell',
+  'García',
+  'Horvat',
+  'Ito',
+  'Jansen',
+  'Kim',
+  'Laurent',
+  'Müller',
+  'Nowak',
+  'Osei',
+  'Petrov',
+  'Quinn',
+  'Reyes',
+  'Singh',
+  'Varga',
+];
+export const COMPETITIONS = [
+  'City Open',
+  'Northern Classic',
+  'Winter Cup',
+  'Regional Championships',
+];
+export const TAGS = [
+  'distance',
+  'tempo',
+  'parry-riposte',
+  'flèche',
+  'counter-attack',
+  'nerves',
+  'lesson',
+];
+export const FOCUSES = [
+  'Small steps',
+  'Recovering from the lunge',
+  'Point control',
+  'Second intention',
+];
+export const BOUT_NOTES = [
+  'Started too close. Once I kept distance the counter to the wrist was there every time.',
+  'Rushed the preparation when I was ahead. Wait for the second step.',
+  'Parry six was late. Keep the hand higher on the retreat.',
+  'Good change of tempo in the last three touches.',
+];
+export const SCOUTING_NOTES = [
+  'Drops the hand after a beat. Go to the wrist.',
+  'Long, slow attack with a late finish. Counter early or not at all.',
+  'Always parries four first.',
+];

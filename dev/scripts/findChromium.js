@@ -1,0 +1,14 @@
+const which = require('which');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** @returns {string} The path in CHROMIUM_PATH, or else the first Chromium on PATH. */
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+module.exports = { findChromium };

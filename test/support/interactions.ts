@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from './renderApp';
+
+/** Presses a control without advancing the clock. */
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+export async function selectOption(name: string | RegExp) {
+  await pressControl('radio', name);
+}
+
+export async function openTab(name: string) {
+  await pressControl('tab', new RegExp(`^${name}`));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
