@@ -13,6 +13,7 @@ interface DateTimeFieldProps {
   mode: DateTimeRequest['mode'];
   /** An ISO timestamp. */
   value: string;
+  error?: string;
   onChange(value: string): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,6 +22,7 @@ export function DateTimeField({
   label,
   mode,
   value,
+  error,
   onChange,
   style,
 }: DateTimeFieldProps): ReactElement {
@@ -32,7 +34,7 @@ export function DateTimeField({
   const text = mode === 'date' ? day : t('common.dayAndTime', { day, time });
 
   return (
-    <Field label={label} style={style}>
+    <Field label={label} error={error} style={style}>
       <Touchable
         label={t('common.labelledValue', { label, value: text })}
         onPress={() => setIsPickerOpen(true)}

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ui';
+import { DiscardChangesSheet } from '../ui';
 
 interface DiscardGuard {
   /** The confirmation sheet, while it is open. The editor renders it. */
@@ -12,7 +11,6 @@ interface DiscardGuard {
 
 /** Asks for confirmation before any navigation removes a screen that has unsaved changes. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -27,13 +25,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   }
 
   const discardSheet = blockedAction && (
-    <ConfirmSheet
-      title={t('common.discardChanges.title')}
-      message={t('common.discardChanges.message')}
-      confirmLabel={t('common.discardChanges.confirm')}
-      cancelLabel={t('common.discardChanges.cancel')}
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardChangesSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -40,3 +40,18 @@ export const gearItemSchema = z.object({
   unloggedLastUsedAt: timestampSchema.nullable(),
 });
 export type GearItem = z.infer<typeof gearItemSchema>;
+
+/** Returns the initial values of the item editor. The empty name is not yet valid. */
+export function createGearItem(id: string): GearItem {
+  return {
+    id,
+    name: '',
+    category: 'weapon',
+    weapon: null,
+    condition: 'good',
+    maintenance: [],
+    notes: null,
+    unloggedUsageCount: 0,
+    unloggedLastUsedAt: null,
+  };
+}

@@ -1,12 +1,111 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../../components/layout';
+import { StyleSheet } from 'react-native';
+import { GearOverview } from '../../components/bag/GearOverview';
+import { MaintenanceEditor } from '../../components/bag/MaintenanceEditor';
+import { MaintenanceList } from '../../components/bag/MaintenanceList';
+import { Footer, Screen, ScrollContent, StackHeader } from '../../components/layout';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  Icon,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Text,
+} from '../../components/ui';
+import { toTimestamp } from '../../domain/fields';
+import type { Maintenance } from '../../domain/gear/gearItem';
+import { calculateGearHistory } from '../../domain/gear/history';
+import { findById } from '../../domain/records';
+import { useActions, useFocusedLogbook } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
 
-export function GearDetailScreen(): ReactElement {
+export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'>): ReactElement {
+  const { itemId } = route.params;
   const { t } = useTranslation();
+  const { clock, generateId } = useServices();
+  const { deleteGearItem } = useActions();
+  const { gear, logs } = useFocusedLogbook();
+  const item = findById(gear, itemId);
+  const history = useMemo(() => item && calculateGearHistory(item, logs), [item, logs]);
+  const [editedEntry, setEditedEntry] = useState<Maintenance | null>(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function addMaintenance(): void {
+    const date = toTimestamp(clock.getTimeMs());
+    setEditedEntry({ id: generateId(), date, action: 'repair', note: null });
+  }
+
+  async function deleteItem(): Promise<void> {
+    if (await deleteGearItem(itemId)) navigation.goBack();
+  }
+
+  if (!item || !history)
+    return (
+      <Screen>
+        <StackHeader title={t('bag.detail.title')} />
+      </Screen>
+    );
+
   return (
     <Screen>
-      <StackHeader title={t('bag.title')} />
+      <StackHeader title={t('bag.detail.title')}>
+        <IconButton
+          icon="create-outline"
+          label={t('bag.detail.edit')}
+          onPress={() => navigation.navigate('GearEditor', { itemId })}
+        />
+        <IconButton
+          icon="trash-outline"
+          label={t('bag.detail.delete')}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      </StackHeader>
+      <ScrollContent>
+        <GearOverview history={history} />
+        {item.notes !== null && (
+          <Card>
+            <Text selectable>{item.notes}</Text>
+          </Card>
+        )}
+        <MaintenanceList entries={item.maintenance} onSelect={setEditedEntry} />
+        <RowGroup>
+          <ListRow
+            title={t('bag.detail.logs')}
+            leading={<Icon name="reader-outline" />}
+            hasChevron
+            onPress={() => navigation.navigate('GearLogs', { itemId })}
+          />
+        </RowGroup>
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={t('bag.maintenance.add')}
+          icon="add"
+          onPress={addMaintenance}
+          style={styles.mainButton}
+        />
+      </Footer>
+      {editedEntry && (
+        <MaintenanceEditor item={item} entry={editedEntry} onClose={() => setEditedEntry(null)} />
+      )}
+      {isConfirmingDelete && (
+        <ConfirmSheet
+          title={t('bag.detail.deleteTitle', { name: item.name })}
+          message={t('bag.detail.deleteMessage')}
+          confirmLabel={t('bag.detail.delete')}
+          isDestructive
+          onConfirm={deleteItem}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainButton: { flex: 1 },
+});

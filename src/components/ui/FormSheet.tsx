@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Button } from './Button';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { Sheet } from './Sheet';
+import type { SheetProps } from './SheetPanel';
+
+interface FormSheetProps extends Omit<SheetProps, 'footer'> {
+  submitLabel: string;
+  hasUnsavedChanges: boolean;
+  onSubmit(): unknown;
+}
+
+/** A short form that confirms before it discards changes. Its buttons share a row, to fit above the keyboard. */
+export function FormSheet({
+  submitLabel,
+  hasUnsavedChanges,
+  onSubmit,
+  onClose,
+  ...sheetProps
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <Sheet
+        {...sheetProps}
+        onClose={requestClose}
+        footer={
+          <View style={styles.buttons}>
+            <Button label={t('common.cancel')} variant="secondary" onPress={requestClose} />
+            <Button label={submitLabel} onPress={onSubmit} style={styles.submitButton} />
+          </View>
+        }
+      />
+      {isConfirmingDiscard && (
+        <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  submitButton: { flex: 1 },
+});
