@@ -9,7 +9,9 @@ export const preferencesSchema = z.object({
   isSoundEnabled: z.boolean().default(true),
   isVibrationEnabled: z.boolean().default(true),
   boutSetup: boutSetupSchema.default(DEFAULT_BOUT_SETUP),
+  /** `exportedAt` of the last backup that was copied or restored. */
   lastBackupAt: timestampSchema.nullable().default(null),
+  backupReminderDismissedAt: timestampSchema.nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
