@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, spacing } from '../../theme';
@@ -20,14 +20,17 @@ export function SettingsButton(): ReactElement {
 interface TabHeaderProps {
   title: string;
   addAction?: { label: string; onPress(): void };
+  /** Controls between the title and the settings button. */
+  children?: ReactNode;
 }
 
-export function TabHeader({ title, addAction }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, addAction, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
+      {children}
       <SettingsButton />
       {addAction && <IconButton icon="add" variant="primary" {...addAction} />}
     </View>

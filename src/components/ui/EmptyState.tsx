@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { COMPACT_SCREEN_HEIGHT, radii, spacing, useTheme } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Text } from './Text';
+import { useIsCompactScreen } from './useIsCompactScreen';
 
 /** The size of the glyph or icon passed as `illustration`. */
 export const ILLUSTRATION_SIZE = 88;
+
+interface Action {
+  label: string;
+  icon?: IconName;
+  onPress(): void;
+}
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -15,7 +21,8 @@ interface EmptyStateProps {
   decoration?: ReactNode;
   title: string;
   message: string;
-  action: { label: string; icon?: IconName; onPress(): void };
+  action: Action;
+  secondaryAction?: Action;
 }
 
 export function EmptyState({
@@ -24,9 +31,10 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
-  const diameter = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT ? 156 : 204;
+  const diameter = useIsCompactScreen() ? 156 : 204;
   const circleStyle = [styles.circle, { backgroundColor: colors.primaryContainer }];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -35,7 +43,7 @@ export function EmptyState({
         <View style={[circleStyle, styles.innerCircle]}>{illustration}</View>
       </View>
       {decoration}
-      <View style={styles.texts}>
+      <View style={styles.group}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -43,7 +51,10 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      <Button {...action} />
+      <View style={styles.group}>
+        <Button {...action} />
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+      </View>
     </ScrollView>
   );
 }
@@ -61,5 +72,5 @@ const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: radii.pill },
   outerCircle: { inset: 0, opacity: 0.45 },
   innerCircle: { inset: '9%', alignItems: 'center', justifyContent: 'center' },
-  texts: { gap: spacing.sm },
+  group: { gap: spacing.sm },
 });

@@ -30,3 +30,4 @@ export * from './TextField';
 export * from './TextInput';
 export * from './Tile';
 export * from './Touchable';
+export * from './useIsCompactScreen';

@@ -1,12 +1,82 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../../components/layout';
+import { Footer, Screen, ScrollContent, StackHeader } from '../../components/layout';
+import { BoutGroupCard } from '../../components/results/BoutGroupCard';
+import { OpponentChips } from '../../components/results/OpponentChips';
+import { ResultSettingsBar } from '../../components/results/ResultSettingsBar';
+import { SaveResultButton } from '../../components/results/SaveResultButton';
+import { ScoreGrid } from '../../components/results/ScoreGrid';
+import { buildOptions, Field, SegmentedControl, useIsCompactScreen } from '../../components/ui';
+import { FENCERS } from '../../domain/bout/touch';
+import { getLogsOfDay } from '../../domain/log/day';
+import { summarizeDay } from '../../domain/results/daySummary';
+import { useFocusedLogbook } from '../../hooks/useAppStore';
+import { useResultEntry } from '../../hooks/useResultEntry';
+import type { ScreenProps } from '../../navigation/types';
 
-export function ResultEntryScreen(): ReactElement {
+const MAX_SINGLE_ROW_TARGET = 5;
+
+export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactScreen();
+  const entry = useResultEntry(route.params);
+  const { settings, dayMs, opponentName, score, changeScore } = entry;
+  const { logs } = useFocusedLogbook();
+  const { boutGroups } = useMemo(() => summarizeDay(getLogsOfDay(logs, dayMs)), [logs, dayMs]);
+
+  const isSpaceLimited = isCompact || settings.target > MAX_SINGLE_ROW_TARGET;
+  const isLevel = score.myScore !== null && score.myScore === score.oppScore;
+  const winnerOptions = buildOptions([null, ...FENCERS], (winner) =>
+    t(`results.winners.${winner ?? 'draw'}`),
+  );
+
   return (
     <Screen>
-      <StackHeader title={t('results.title')} />
+      <StackHeader exit="close" title={t('results.title')} />
+      <ScrollContent>
+        <ResultSettingsBar
+          settings={settings}
+          dayMs={dayMs}
+          onChangeSettings={entry.changeSettings}
+          onChangeDay={entry.changeDay}
+        />
+        <OpponentChips
+          isSpaceLimited={isSpaceLimited}
+          value={opponentName}
+          onChange={entry.changeOpponentName}
+        />
+        <ScoreGrid
+          fencer="me"
+          target={settings.target}
+          isCompact={isCompact}
+          value={score.myScore}
+          onChange={(myScore) => changeScore({ myScore })}
+        />
+        <ScoreGrid
+          fencer="opp"
+          title={opponentName}
+          target={settings.target}
+          isCompact={isCompact}
+          value={score.oppScore}
+          onChange={(oppScore) => changeScore({ oppScore })}
+        />
+        {isLevel && (
+          <Field label={t('results.levelScore')}>
+            <SegmentedControl
+              label={t('results.levelScore')}
+              options={winnerOptions}
+              value={score.winner}
+              onChange={(winner) => changeScore({ winner })}
+            />
+          </Field>
+        )}
+        {boutGroups.map((group) => (
+          <BoutGroupCard key={`${group.weapon}-${group.isPool}`} group={group} />
+        ))}
+      </ScrollContent>
+      <Footer>
+        <SaveResultButton score={score} onSave={entry.saveResult} />
+      </Footer>
     </Screen>
   );
 }
