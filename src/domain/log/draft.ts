@@ -9,6 +9,26 @@ export interface LogDraft {
   opponentName: string | null;
 }
 
+/** The duration that a blank log of each kind starts with. */
+export const DEFAULT_DURATION_MINUTES: Record<Log['kind'], number> = { training: 60, bout: 3 };
+
+export const BLANK_TRAINING_FIELDS: Omit<TrainingLog, keyof Log> = {
+  templateId: null,
+  segmentsDone: null,
+  focus: null,
+  intensity: null,
+};
+
+export const BLANK_BOUT_FIELDS: Omit<BoutLog, keyof Log> = {
+  opponentId: null,
+  stage: null,
+  myScore: null,
+  oppScore: null,
+  touches: [],
+  winner: null,
+  winReason: null,
+};
+
 interface RequiredLogFields {
   id: string;
   startedAtMs: number;
@@ -34,28 +54,11 @@ function createSharedFields({ startedAtMs, ...fields }: RequiredLogFields): Omit
 }
 
 export function createTrainingLog(fields: RequiredLogFields): TrainingLog {
-  return {
-    ...createSharedFields(fields),
-    kind: 'training',
-    templateId: null,
-    segmentsDone: null,
-    focus: null,
-    intensity: null,
-  };
+  return { ...createSharedFields(fields), kind: 'training', ...BLANK_TRAINING_FIELDS };
 }
 
 export function createBoutLog(fields: RequiredLogFields): BoutLog {
-  return {
-    ...createSharedFields(fields),
-    kind: 'bout',
-    opponentId: null,
-    stage: null,
-    myScore: null,
-    oppScore: null,
-    touches: [],
-    winner: null,
-    winReason: null,
-  };
+  return { ...createSharedFields(fields), kind: 'bout', ...BLANK_BOUT_FIELDS };
 }
 
 /** Rounds `elapsedMs` to the nearest minute that a log accepts. */

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LogDay } from '../../domain/log/grouping';
+import { formatDay } from '../../i18n/formatDate';
+import { formatDayTotals } from '../../i18n/formatLog';
+import { MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { Icon, Text, Touchable } from '../ui';
+
+interface DayHeaderProps {
+  day: LogDay;
+  todayMs: number;
+}
+
+/** The date and totals of a day. Opens its summary. */
+export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = formatDay(dayStartMs, todayMs);
+  const totals = formatDayTotals(logs);
+  return (
+    <Touchable
+      label={t('log.list.daySummary', { day, totals })}
+      onPress={() => navigation.navigate('DaySummary', { dayStartMs })}
+      style={styles.header}
+    >
+      <Text variant="overline" color="onSurfaceVariant">
+        {day}
+      </Text>
+      <View style={styles.totals}>
+        <Text variant="label" color="primary">
+          {totals}
+        </Text>
+        <Icon name="chevron-forward" size={14} color="primary" />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: 2,
+  },
+  totals: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

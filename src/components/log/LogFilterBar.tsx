@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WEAPONS, type Weapon } from '../../domain/fields';
+import type { LogFilter } from '../../domain/log/filter';
+import { SCREEN_MARGIN, spacing } from '../../theme';
+import { buildOptions, Chip, ChipScroller, MenuChip, SearchField } from '../ui';
+import { TagFilter } from './TagFilter';
+
+const KIND_FILTERS = [null, 'training', 'bout'] as const;
+
+interface LogFilterBarProps {
+  filter: LogFilter;
+  onChange(filter: LogFilter): void;
+}
+
+export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        label={t('log.filter.search')}
+        placeholder={t('log.filter.searchPlaceholder')}
+        value={filter.query}
+        onChangeText={(query) => onChange({ ...filter, query })}
+      />
+      <ChipScroller>
+        {KIND_FILTERS.map((kind) => (
+          <Chip
+            key={kind ?? 'all'}
+            role="radio"
+            text={t(`log.filter.kinds.${kind ?? 'all'}`)}
+            isSelected={filter.kind === kind}
+            onPress={() => onChange({ ...filter, kind })}
+          />
+        ))}
+        <MenuChip<Weapon | null>
+          label={t('fencing.weapon')}
+          text={filter.weapon === null ? t('fencing.weapon') : undefined}
+          isSelected={filter.weapon !== null}
+          options={[
+            { value: null, label: t('log.filter.allWeapons') },
+            ...buildOptions(WEAPONS, (weapon) => t(`fencing.weapons.${weapon}`)),
+          ]}
+          value={filter.weapon}
+          onChange={(weapon) => onChange({ ...filter, weapon })}
+        />
+        <TagFilter value={filter.tag} onChange={(tag) => onChange({ ...filter, tag })} />
+      </ChipScroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: 6,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '../../../domain/fields';
+import { STAGES } from '../../../domain/log/log';
+import { OpponentField } from '../../common/OpponentField';
+import { Chip, ChipGroup, Field } from '../../ui';
+import type { LogFormProps } from './logForm';
+import { ScoreCard } from './ScoreCard';
+
+export function BoutFields({ control }: LogFormProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScoreCard control={control} />
+      <Controller
+        control={control}
+        name="opponentName"
+        render={({ field, fieldState }) => (
+          <OpponentField
+            ref={field.ref}
+            label={t('log.editor.opponent')}
+            value={field.value ?? ''}
+            error={fieldState.error && t('common.tooLong', { max: MAX_NAME_LENGTH })}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="stage"
+        render={({ field }) => (
+          <Field label={t('fencing.stage')}>
+            <ChipGroup>
+              {STAGES.map((stage) => {
+                const label = t(`fencing.stages.${stage}`);
+                const isSelected = field.value === stage;
+                return (
+                  <Chip
+                    key={stage}
+                    role="radio"
+                    label={label}
+                    text={stage === 'de' ? t('log.editor.directEliminationShort') : label}
+                    isSelected={isSelected}
+                    onPress={() => field.onChange(isSelected ? null : stage)}
+                  />
+                );
+              })}
+            </ChipGroup>
+          </Field>
+        )}
+      />
+    </>
+  );
+}
