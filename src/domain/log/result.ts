@@ -14,10 +14,13 @@ export function getBoutResult({
   return myScore > oppScore ? 'win' : 'loss';
 }
 
-export interface BoutTotals {
+export interface WinRecord {
   /** The number of bouts that have a result. */
   boutCount: number;
   winCount: number;
+}
+
+export interface BoutTotals extends WinRecord {
   lossCount: number;
   drawCount: number;
   touchesScored: number;
@@ -50,9 +53,6 @@ export function calculateBoutTotals(logs: readonly Log[]): BoutTotals {
 }
 
 /** Returns the nearest whole percentage, or null if `boutCount` is 0. */
-export function calculateWinRate({
-  winCount,
-  boutCount,
-}: Pick<BoutTotals, 'winCount' | 'boutCount'>): number | null {
+export function calculateWinRate({ winCount, boutCount }: WinRecord): number | null {
   return boutCount === 0 ? null : Math.round((100 * winCount) / boutCount);
 }

@@ -10,6 +10,7 @@ import {
 import { getMatchKey, normalizeLine } from '../text';
 
 export const HANDS = ['left', 'right'] as const;
+export type Hand = (typeof HANDS)[number];
 
 export const opponentSchema = z.object({
   id: idSchema,

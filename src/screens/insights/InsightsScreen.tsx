@@ -1,25 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Glyph } from '../../components/common/Glyph';
+import { InsightsContent } from '../../components/insights/InsightsContent';
 import { Screen, TabHeader } from '../../components/layout';
-import { EmptyState, ILLUSTRATION_SIZE } from '../../components/ui';
+import { EmptyState, Icon, ILLUSTRATION_SIZE } from '../../components/ui';
+import { useFocusedLogbook } from '../../hooks/useAppStore';
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { logs, opponents } = useFocusedLogbook();
   return (
     <Screen>
       <TabHeader title={t('insights.title')} />
-      <EmptyState
-        illustration={<Glyph name="foil" size={ILLUSTRATION_SIZE} color="primary" />}
-        title={t('insights.empty.title')}
-        message={t('insights.empty.message')}
-        action={{
-          label: t('insights.empty.action'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Scorer' }),
-        }}
-      />
+      {logs.length > 0 ? (
+        <InsightsContent logs={logs} opponents={opponents} />
+      ) : (
+        <EmptyState
+          illustration={
+            <Icon name="stats-chart-outline" size={ILLUSTRATION_SIZE} color="primary" />
+          }
+          title={t('insights.empty.title')}
+          message={t('insights.empty.message')}
+          action={{
+            label: t('insights.empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Scorer' }),
+          }}
+        />
+      )}
     </Screen>
   );
 }
