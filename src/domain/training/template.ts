@@ -16,6 +16,7 @@ export const TEMPLATE_TYPES = ['footwork', 'technique', 'specialised', 'conditio
 export type TemplateType = (typeof TEMPLATE_TYPES)[number];
 
 export const SEGMENT_KINDS = ['work', 'rest'] as const;
+export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 
 export const segmentSchema = z.object({
   id: idSchema,
@@ -34,3 +35,7 @@ export const templateSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Template = z.infer<typeof templateSchema>;
+
+export function sumSegmentSeconds(segments: readonly Pick<Segment, 'seconds'>[]): number {
+  return segments.reduce((totalSeconds, segment) => totalSeconds + segment.seconds, 0);
+}
