@@ -9,6 +9,7 @@ import { GearLogsScreen } from '../screens/bag/GearLogsScreen';
 import { LogDetailScreen } from '../screens/log/LogDetailScreen';
 import { LogEditorScreen } from '../screens/log/LogEditorScreen';
 import { OpponentDetailScreen } from '../screens/opponents/OpponentDetailScreen';
+import { OpponentEditorScreen } from '../screens/opponents/OpponentEditorScreen';
 import { OpponentsScreen } from '../screens/opponents/OpponentsScreen';
 import { DaySummaryScreen } from '../screens/results/DaySummaryScreen';
 import { ResultEntryScreen } from '../screens/results/ResultEntryScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="DaySummary" component={DaySummaryScreen} />
         <Stack.Screen name="Opponents" component={OpponentsScreen} />
         <Stack.Screen name="OpponentDetail" component={OpponentDetailScreen} />
+        <Stack.Screen name="OpponentEditor" component={OpponentEditorScreen} />
         <Stack.Screen name="GearEditor" component={GearEditorScreen} />
         <Stack.Screen name="GearDetail" component={GearDetailScreen} />
         <Stack.Screen name="GearLogs" component={GearLogsScreen} />

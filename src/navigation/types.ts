@@ -24,6 +24,7 @@ export type StackParamList = {
   DaySummary: { dayStartMs: number };
   Opponents: undefined;
   OpponentDetail: { opponentId: string };
+  OpponentEditor: { opponentId: string; focusedField?: 'name' | 'scoutingNote' };
   GearEditor: { itemId: string } | undefined;
   GearDetail: { itemId: string };
   GearLogs: { itemId: string };

@@ -1,12 +1,14 @@
 import type { Repository } from '../services/repository/Repository';
 import type { SlotWriter } from '../services/repository/SlotWriter';
 import type { Clock } from '../services/types';
-import type { Stores } from './stores';
+import type { LiveRecords, Stores } from './stores';
 
 /** The dependencies of every action. */
 export interface ActionContext {
   stores: Stores;
   repository: Repository;
+  /** The live records whose most recent write failed. */
+  unsavedLiveRecordNames: Set<keyof LiveRecords>;
   clock: Clock;
   generateId(): string;
   onWriteError(error: unknown): void;

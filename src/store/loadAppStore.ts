@@ -48,7 +48,14 @@ export async function loadAppStore(
   if (result.status === 'unreadable') return createRecovery(repository, result, onWriteError);
 
   const stores = createStores(result.data);
-  const context = { stores, repository, clock, generateId, onWriteError };
+  const context: ActionContext = {
+    stores,
+    repository,
+    unsavedLiveRecordNames: new Set(),
+    clock,
+    generateId,
+    onWriteError,
+  };
   // The process can terminate between storing a log and clearing its live record.
   clearLoggedLiveRecords(context, result.data.logbook.logs);
   return { status: 'loaded', stores, actions: createActions(context) };

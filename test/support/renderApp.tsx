@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import type { ComponentType, PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
@@ -25,11 +26,12 @@ export async function setAppState(status: AppStateStatus) {
   await advanceTime(0);
 }
 
-async function mountApp(services: FakeServices) {
+async function mountApp(services: FakeServices, wrapper?: RenderOptions['wrapper']) {
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
+    { wrapper },
   );
   await advanceTime(0);
 }
@@ -40,17 +42,23 @@ interface RenderOptions {
   services?: FakeServices;
   /** The local time at launch. */
   now?: string;
+  wrapper?: ComponentType<PropsWithChildren>;
 }
 
 /** Launches the real App on fake services and fake timers. */
-export async function renderApp({ logbook, services, now = DEFAULT_NOW }: RenderOptions = {}) {
+export async function renderApp({
+  logbook,
+  services,
+  now = DEFAULT_NOW,
+  wrapper,
+}: RenderOptions = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
   const appServices = services ?? createFakeServices(logbook && (await buildStorage(logbook)));
-  await mountApp(appServices);
+  await mountApp(appServices, wrapper);
   return appServices;
 }
 
