@@ -1,9 +1,14 @@
 import { z } from 'zod';
+import type { Weapon } from '../fields';
 
 export const MAX_TOUCH_COUNT = 200;
 
 export const FENCERS = ['me', 'opp'] as const;
 export type Fencer = (typeof FENCERS)[number];
+
+export function getOtherFencer(fencer: Fencer): Fencer {
+  return fencer === 'me' ? 'opp' : 'me';
+}
 
 export const touchSchema = z.object({
   seq: z.int().min(0),
@@ -16,6 +21,7 @@ export const touchSchema = z.object({
   isPenalty: z.boolean().nullish(),
 });
 export type Touch = z.infer<typeof touchSchema>;
+export type TouchSide = Touch['side'];
 
 export type Score = Record<Fencer, number>;
 
@@ -30,6 +36,20 @@ function addTouchToScore(score: Score, { side }: Touch): Score {
 
 export function calculateScore(touches: readonly Touch[]): Score {
   return touches.reduce(addTouchToScore, INITIAL_SCORE);
+}
+
+export function isScoreLevel(touches: readonly Touch[]): boolean {
+  const score = calculateScore(touches);
+  return score.me === score.opp;
+}
+
+export function getLeadingScore(touches: readonly Touch[]): number {
+  const score = calculateScore(touches);
+  return Math.max(score.me, score.opp);
+}
+
+export function hasDoubleTouches(weapon: Weapon): boolean {
+  return weapon === 'epee';
 }
 
 export interface TimelineEntry {
