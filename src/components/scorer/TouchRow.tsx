@@ -7,6 +7,7 @@ import { formatCountdown } from '../../i18n/formatCountdown';
 import { formatClock, formatScore } from '../../i18n/formatNumber';
 import { fencerColors, spacing } from '../../theme';
 import { Badge, Dot, Text } from '../ui';
+import { getSideNames } from './sideNames';
 
 function formatTouchTime({ remainingMs, clockMs }: Touch): string {
   if (typeof remainingMs === 'number') return formatCountdown(remainingMs);
@@ -21,7 +22,7 @@ interface TouchRowProps {
 export function TouchRow({ entry, opponentName }: TouchRowProps): ReactElement {
   const { t } = useTranslation();
   const { seq, side, isPenalty } = entry.touch;
-  const name = { me: t('fencing.fencers.me'), opp: opponentName, double: t('scorer.double') }[side];
+  const name = getSideNames({ opponentName })[side];
   const score = formatScore(entry.score.me, entry.score.opp);
   const time = formatTouchTime(entry.touch);
   const labelKey = isPenalty ? 'scorer.touches.penaltyRow' : 'scorer.touches.row';

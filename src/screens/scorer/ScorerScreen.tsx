@@ -1,25 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Glyph } from '../../components/common/Glyph';
-import { Screen, TabHeader } from '../../components/layout';
-import { EmptyState, ILLUSTRATION_SIZE } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { LiveScreen, Screen, TabHeader } from '../../components/layout';
+import { BoutHeader } from '../../components/scorer/BoutHeader';
+import { EndedBout } from '../../components/scorer/EndedBout';
+import { ScoringBox } from '../../components/scorer/ScoringBox';
+import { SetupForm } from '../../components/scorer/SetupForm';
+import { useScorerLayout } from '../../components/scorer/useScorerLayout';
+import { getBoutStatus } from '../../domain/bout/state';
+import { useLiveRecords } from '../../hooks/useAppStore';
+import { spacing } from '../../theme';
 
 export function ScorerScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { gap } = useScorerLayout();
+  const status = useLiveRecords(useShallow(({ liveBout }) => liveBout && getBoutStatus(liveBout)));
+
+  if (!status) {
+    return (
+      <Screen>
+        <TabHeader title={t('scorer.title')} />
+        <SetupForm />
+      </Screen>
+    );
+  }
   return (
-    <Screen>
-      <TabHeader title={t('scorer.title')} />
-      <EmptyState
-        illustration={<Glyph name="weapon" size={ILLUSTRATION_SIZE} color="primary" />}
-        title={t('scorer.empty.title')}
-        message={t('scorer.empty.message')}
-        action={{
-          label: t('scorer.empty.action'),
-          onPress: () => navigation.navigate('ResultEntry'),
-        }}
-      />
-    </Screen>
+    <LiveScreen>
+      <BoutHeader status={status} />
+      <View style={[styles.content, { gap, paddingBottom: gap }]}>
+        {status.state === 'ended' ? <EndedBout status={status} /> : <ScoringBox status={status} />}
+      </View>
+    </LiveScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: spacing.md },
+});

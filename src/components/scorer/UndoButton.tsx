@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { BoutStatus } from '../../domain/bout/state';
+import { useActions } from '../../hooks/useAppStore';
+import { Button } from '../ui';
+import { useScorerLayout } from './useScorerLayout';
+
+interface UndoButtonProps {
+  status: BoutStatus;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function UndoButton({ status, style }: UndoButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { dispatchBoutEvent } = useActions();
+  const { secondaryButtonSize } = useScorerLayout();
+  return (
+    <Button
+      label={t('scorer.undo')}
+      icon="arrow-undo-outline"
+      variant="secondary"
+      size={secondaryButtonSize}
+      isDisabled={!status.canUndo}
+      onPress={() => dispatchBoutEvent({ type: 'undo' })}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { COMPACT_SCREEN_HEIGHT } from '../../theme';
+
+interface ScorerLayout {
+  isCompact: boolean;
+  gap: number;
+  clockFontSize: number;
+  /** Applies until a panel has measured itself. */
+  initialScoreFontSize: number;
+  touchListHeight: number;
+  leadChartHeight: number;
+  mainButtonSize: 'medium' | 'large';
+  secondaryButtonSize: 'small' | 'medium';
+}
+
+const REGULAR_LAYOUT: ScorerLayout = {
+  isCompact: false,
+  gap: 10,
+  clockFontSize: 62,
+  initialScoreFontSize: 93,
+  touchListHeight: 112,
+  leadChartHeight: 136,
+  mainButtonSize: 'large',
+  secondaryButtonSize: 'medium',
+};
+
+const COMPACT_LAYOUT: ScorerLayout = {
+  isCompact: true,
+  gap: 6,
+  clockFontSize: 38,
+  initialScoreFontSize: 77,
+  touchListHeight: 75,
+  leadChartHeight: 96,
+  mainButtonSize: 'medium',
+  secondaryButtonSize: 'small',
+};
+
+/** Returns the fixed sizes of an open bout. The score panels take the remaining height. */
+export function useScorerLayout(): ScorerLayout {
+  return useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+}
