@@ -35,6 +35,7 @@ async function saveScreenshot(page: Page, variant: string, name: string) {
 export async function captureScreen(page: Page, name: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${viewport.width}-${colorScheme}`, name);

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: 240,
     minHeight: CHIP_HEIGHT,
-    paddingHorizontal: 13,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radii.pill,
   },
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     marginVertical: -VERTICAL_HIT_SLOP,
   },
   scrollerContent: {
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: VERTICAL_HIT_SLOP,
   },

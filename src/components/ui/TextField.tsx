@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import { ClearButton } from './ClearButton';
@@ -16,6 +16,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   suffix?: string;
   isClearable?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Shown between the label and the input. */
+  children?: ReactNode;
 }
 
 function getBorderColor(hasError: boolean, isFocused: boolean): ColorName {
@@ -29,6 +31,7 @@ export function TextField({
   suffix,
   isClearable = false,
   style,
+  children,
   onFocus,
   onBlur,
   ...inputProps
@@ -37,6 +40,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} style={style}>
+      {children}
       <InputFrame borderColor={getBorderColor(Boolean(error), isFocused)}>
         {icon && <Icon name={icon} size={20} color="onSurfaceVariant" />}
         <TextInput
