@@ -1,10 +1,11 @@
 import { getBoutsAgainst } from '../domain/opponent/history';
-import type { Opponent } from '../domain/opponent/opponent';
+import { findNameConflict, type Opponent } from '../domain/opponent/opponent';
 import type { SlotWriter } from '../services/repository/SlotWriter';
 import { runAction, type ActionContext } from './actionContext';
 import { updateLogs } from './updateLogs';
 
 export interface OpponentActions {
+  /** Fails if another opponent has a matching name. */
   saveOpponent(opponent: Opponent): Promise<boolean>;
   /** Saves `target`, moves the bouts of `sourceId` to it and deletes the source. */
   mergeOpponents(sourceId: string, target: Opponent): Promise<boolean>;
@@ -16,6 +17,8 @@ export function createOpponentActions(context: ActionContext): OpponentActions {
   const { logbook } = context.stores;
 
   async function writeOpponent(writer: SlotWriter, opponent: Opponent): Promise<void> {
+    const conflict = findNameConflict(logbook.getState().opponents, opponent);
+    if (conflict) throw new Error(`Name "${opponent.name}" matches opponent "${conflict.id}"`);
     await writer.opponents.saveRecord(opponent);
     logbook.setState({ opponents: writer.opponents.getRecords() });
   }
@@ -32,6 +35,7 @@ export function createOpponentActions(context: ActionContext): OpponentActions {
 
     mergeOpponents: (sourceId, target) =>
       runAction(context, async (writer) => {
+        if (sourceId === target.id) throw new Error(`sourceId equals target.id "${sourceId}"`);
         const sourceBouts = getBoutsAgainst(logbook.getState().logs, sourceId);
         const movedBouts = sourceBouts.map((bout) => ({ ...bout, opponentId: target.id }));
         await writeOpponent(writer, target);

@@ -1,4 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { calculateRecentActivity } from '../../domain/insights/activity';
@@ -29,6 +30,8 @@ export function InsightsContent({
   const { weekStartsOn } = useServices().calendar;
   const todayMs = useTodayMs();
   const [filter, setFilter] = useState(EMPTY_INSIGHTS_FILTER);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   const activity = useMemo(() => calculateRecentActivity(logs, todayMs), [logs, todayMs]);
   const weeks = useMemo(
@@ -47,7 +50,7 @@ export function InsightsContent({
     logs: logCountText,
   });
   return (
-    <ScrollView stickyHeaderIndices={[FILTER_BAR_INDEX]}>
+    <ScrollView ref={scrollRef} stickyHeaderIndices={[FILTER_BAR_INDEX]}>
       <View style={[CONTENT_STYLE, styles.unfilteredCards]}>
         <ActivityCard activity={activity} />
         <RatingTrendCard weeks={weeks} />

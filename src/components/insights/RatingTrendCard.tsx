@@ -7,7 +7,9 @@ import { Card, CardHeader } from '../ui';
 import { ChartFigure } from './ChartFigure';
 import { EmptyCard } from './EmptyCard';
 import { Legend } from './Legend';
-import { RATING_SERIES, RatingTrendChart } from './RatingTrendChart';
+import { RATING_COLORS } from './ratingColors';
+import { RatingLines } from './RatingLines';
+import { RatingTable } from './RatingTable';
 
 interface RatingTrendCardProps {
   weeks: readonly WeekRatings[];
@@ -39,12 +41,13 @@ export const RatingTrendCard = memo(function RatingTrendCard({ weeks }: RatingTr
       <ChartFigure
         summary={t('insights.ratings.summary', { weeks: weeks.map(formatWeek).join('. ') })}
       >
-        <RatingTrendChart weeks={weeks} />
+        <RatingLines weeks={weeks} />
+        <RatingTable weeks={weeks} />
       </ChartFigure>
       <Legend
         items={RATING_NAMES.map((name) => ({
           label: t(`fencing.ratings.${name}`),
-          color: RATING_SERIES[name].color,
+          color: RATING_COLORS[name].line,
         }))}
       />
     </Card>

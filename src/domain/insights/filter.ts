@@ -3,8 +3,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { sub } from 'date-fns/sub';
 import type { Weapon } from '../fields';
+import { getLogsInInterval } from '../log/interval';
 import type { Log, Stage } from '../log/log';
-import { getLogsInInterval } from './interval';
 
 export const PERIODS = ['last30Days', 'last12Months'] as const;
 type Period = (typeof PERIODS)[number];

@@ -3,8 +3,8 @@ import { endOfWeek } from 'date-fns/endOfWeek';
 import { min } from 'date-fns/min';
 import { startOfWeek, type StartOfWeekOptions } from 'date-fns/startOfWeek';
 import { subWeeks } from 'date-fns/subWeeks';
+import { getLogsInInterval } from '../log/interval';
 import { RATING_NAMES, type Log, type RatingName } from '../log/log';
-import { getLogsInInterval } from './interval';
 
 const WEEK_COUNT = 8;
 

@@ -1,6 +1,6 @@
 import type { BoutLog, Log } from '../log/log';
-import { calculateBoutTotals, type BoutTotals } from '../log/result';
-import { compareText } from '../text';
+import { addBoutToTotals, calculateBoutTotals, type BoutTotals } from '../log/result';
+import { searchOpponents } from './history';
 import type { Opponent } from './opponent';
 
 export interface HeadToHead {
@@ -14,25 +14,35 @@ export function summarizeBouts(opponent: Opponent, bouts: readonly BoutLog[]): H
   return { opponent, loggedBoutCount: bouts.length, totals: calculateBoutTotals(bouts) };
 }
 
-function compareMostFencedFirst(first: HeadToHead, second: HeadToHead): number {
-  return (
-    second.loggedBoutCount - first.loggedBoutCount ||
-    compareText(first.opponent.name, second.opponent.name)
-  );
-}
-
-/** Returns a record for each of `opponents`, sorted by bout count and then by name. */
+/**
+ * Returns a record for each of `opponents`, sorted by bout count. Among equal counts the most
+ * recently fenced comes first, because `logs` is sorted newest first.
+ */
 export function calculateHeadToHeads(
   logs: readonly Log[],
   opponents: readonly Opponent[],
 ): HeadToHead[] {
-  const boutsByOpponentId = new Map<string | null, BoutLog[]>(
-    opponents.map((opponent) => [opponent.id, []]),
+  const headToHeadById = new Map(
+    opponents.map((opponent) => [opponent.id, summarizeBouts(opponent, [])]),
   );
+  const withBouts: HeadToHead[] = [];
   logs.forEach((log) => {
-    if (log.kind === 'bout') boutsByOpponentId.get(log.opponentId)?.push(log);
+    if (log.kind !== 'bout' || log.opponentId === null) return;
+    const headToHead = headToHeadById.get(log.opponentId);
+    if (!headToHead) return;
+    if (headToHead.loggedBoutCount === 0) withBouts.push(headToHead);
+    headToHead.loggedBoutCount += 1;
+    addBoutToTotals(headToHead.totals, log);
   });
-  return opponents
-    .map((opponent) => summarizeBouts(opponent, boutsByOpponentId.get(opponent.id) ?? []))
-    .sort(compareMostFencedFirst);
+  withBouts.sort((first, second) => second.loggedBoutCount - first.loggedBoutCount);
+  const withoutBouts = [...headToHeadById.values()].filter(
+    (headToHead) => headToHead.loggedBoutCount === 0,
+  );
+  return [...withBouts, ...withoutBouts];
+}
+
+export function searchHeadToHeads(headToHeads: readonly HeadToHead[], query: string): HeadToHead[] {
+  const opponents = headToHeads.map(({ opponent }) => opponent);
+  const matches = new Set(searchOpponents(opponents, query));
+  return headToHeads.filter(({ opponent }) => matches.has(opponent));
 }

@@ -7,6 +7,7 @@ import {
   MAX_NOTE_LENGTH,
   timestampSchema,
 } from '../fields';
+import { removeById } from '../records';
 import { getMatchKey, normalizeLine } from '../text';
 
 export const HANDS = ['left', 'right'] as const;
@@ -31,4 +32,12 @@ export function findOpponentByName(
 ): Opponent | undefined {
   const matchKey = getMatchKey(name);
   return opponents.find((opponent) => getMatchKey(opponent.name) === matchKey);
+}
+
+/** Returns another opponent whose name matches that of `opponent`. */
+export function findNameConflict(
+  opponents: readonly Opponent[],
+  opponent: Opponent,
+): Opponent | undefined {
+  return findOpponentByName(removeById(opponents, opponent.id), opponent.name);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InsightsContent } from '../../components/insights/InsightsContent';
 import { Screen, TabHeader } from '../../components/layout';
-import { EmptyState, Icon, ILLUSTRATION_SIZE } from '../../components/ui';
+import { EmptyState, Icon, IconButton, ILLUSTRATION_SIZE } from '../../components/ui';
 import { useFocusedLogbook } from '../../hooks/useAppStore';
 
 export function InsightsScreen(): ReactElement {
@@ -12,7 +12,15 @@ export function InsightsScreen(): ReactElement {
   const { logs, opponents } = useFocusedLogbook();
   return (
     <Screen>
-      <TabHeader title={t('insights.title')} />
+      <TabHeader title={t('insights.title')}>
+        {opponents.length > 0 && (
+          <IconButton
+            icon="people-outline"
+            label={t('opponents.title')}
+            onPress={() => navigation.navigate('Opponents')}
+          />
+        )}
+      </TabHeader>
       {logs.length > 0 ? (
         <InsightsContent logs={logs} opponents={opponents} />
       ) : (

@@ -1,4 +1,4 @@
-import type { Log } from '../log/log';
+import type { Log } from './log';
 
 /** Returns the logs from `start` to `end`, both inclusive. `logs` is sorted newest first. */
 export function getLogsInInterval(logs: readonly Log[], start: Date, end: Date): Log[] {
