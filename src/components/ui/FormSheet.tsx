@@ -10,13 +10,17 @@ import type { SheetProps } from './SheetPanel';
 interface FormSheetProps extends Omit<SheetProps, 'footer'> {
   submitLabel: string;
   hasUnsavedChanges: boolean;
+  isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   onSubmit(): unknown;
 }
 
-/** A short form that confirms before it discards changes. Its buttons share a row, to fit above the keyboard. */
+/** A short form that confirms before discarding changes. One button row fits above the keyboard. */
 export function FormSheet({
   submitLabel,
   hasUnsavedChanges,
+  isDestructive = false,
+  isSubmitDisabled,
   onSubmit,
   onClose,
   ...sheetProps
@@ -37,7 +41,13 @@ export function FormSheet({
         footer={
           <View style={styles.buttons}>
             <Button label={t('common.cancel')} variant="secondary" onPress={requestClose} />
-            <Button label={submitLabel} onPress={onSubmit} style={styles.submitButton} />
+            <Button
+              label={submitLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isDisabled={isSubmitDisabled}
+              onPress={onSubmit}
+              style={styles.submitButton}
+            />
           </View>
         }
       />
