@@ -19,16 +19,21 @@ export function formatBoutOutcome(outcome: BoutOutcome): string {
   return result === null ? i18n.t('log.noScore') : i18n.t(`fencing.results.${result}`);
 }
 
-/** "2 wins, 1 loss · +3", or the total duration if no log has a result. */
-export function formatDayTotals(logs: readonly Log[]): string {
+/** "2 wins, 1 loss · +3", or null if no log has a result. */
+export function formatBoutRecord(logs: readonly Log[]): string | null {
   const totals = calculateBoutTotals(logs);
-  if (totals.boutCount === 0) {
-    return formatMinutes(logs.reduce((minutes, log) => minutes + log.durationMin, 0));
-  }
+  if (totals.boutCount === 0) return null;
   const resultCounts = (['winCount', 'lossCount', 'drawCount'] as const)
     .filter((countName) => totals[countName] > 0)
     .map((countName) => i18n.t(`fencing.${countName}`, { count: totals[countName] }));
-  return joinDetails([resultCounts.join(', '), formatSigned(totals.differential)]);
+  const differential = totals.differential !== 0 && formatSigned(totals.differential);
+  return joinDetails([resultCounts.join(', '), differential]);
+}
+
+/** The bout record, or the total duration if there is none. */
+export function formatDayTotals(logs: readonly Log[]): string {
+  const totalMinutes = logs.reduce((minutes, log) => minutes + log.durationMin, 0);
+  return formatBoutRecord(logs) ?? formatMinutes(totalMinutes);
 }
 
 /** "4 out of 5" or "Not rated" */

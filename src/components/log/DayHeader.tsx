@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LogDay } from '../../domain/log/grouping';
 import { formatDay } from '../../i18n/formatDate';
 import { formatDayTotals } from '../../i18n/formatLog';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme';
+import { MIN_TOUCH_TARGET, radii, spacing, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 interface DayHeaderProps {
@@ -16,6 +16,7 @@ interface DayHeaderProps {
 /** The date and totals of a day. Opens its summary. */
 export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const day = formatDay(dayStartMs, todayMs);
   const totals = formatDayTotals(logs);
@@ -28,11 +29,9 @@ export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps
       <Text variant="overline" color="onSurfaceVariant">
         {day}
       </Text>
-      <View style={styles.totals}>
-        <Text variant="label" color="primary">
-          {totals}
-        </Text>
-        <Icon name="chevron-forward" size={14} color="primary" />
+      <View style={[styles.totals, { backgroundColor: colors.surfaceVariant }]}>
+        <Text variant="badge">{totals}</Text>
+        <Icon name="chevron-forward" size={13} color="onSurfaceVariant" />
       </View>
     </Touchable>
   );
@@ -47,7 +46,15 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
-    paddingHorizontal: 2,
+    paddingLeft: 2,
   },
-  totals: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  totals: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 5,
+    paddingLeft: 10,
+    paddingRight: 6,
+    borderRadius: radii.pill,
+  },
 });

@@ -13,12 +13,17 @@ export function LogBrowser({ logbook }: { logbook: Logbook }): ReactElement {
   const [filter, setFilter] = useState(EMPTY_LOG_FILTER);
   const appliedFilter = useDeferredValue(filter);
   const logs = useMemo(() => filterLogs(logbook, appliedFilter), [logbook, appliedFilter]);
+  const isFiltered = logs !== logbook.logs;
   return (
     <>
       <LogFilterBar filter={filter} onChange={setFilter} />
       {logs.length > 0 ? (
         // The key returns the list to its top and its first page when the filter changes.
-        <LogList key={JSON.stringify(appliedFilter)} logs={logs} header={<BackupReminder />} />
+        <LogList
+          key={JSON.stringify(appliedFilter)}
+          logs={logs}
+          header={isFiltered ? undefined : <BackupReminder />}
+        />
       ) : (
         <EmptyState
           illustration={<Icon name="search-outline" size={ILLUSTRATION_SIZE} color="primary" />}

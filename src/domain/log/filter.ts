@@ -20,7 +20,7 @@ function createTagMatcher(expectedTag: string): (tag: string) => boolean {
   return memoizeFunction((tag: string) => getMatchKey(tag) === expectedKey, new Map());
 }
 
-/** Returns the logs that match every field of the filter, newest first. */
+/** Returns the logs that match every field of the filter: `logbook.logs` itself if it is empty. */
 export function filterLogs(
   logbook: Logbook,
   { kind, weapon, tag, query }: LogFilter,

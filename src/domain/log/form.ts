@@ -11,8 +11,12 @@ const typedScoreSchema = typedIntegerSchema.pipe(boutLogSchema.shape.myScore.unw
 /** An issue with the code "custom" marks the missing one of two scores. */
 const scoreInputSchema = z
   .object({ me: typedScoreSchema, opp: typedScoreSchema })
-  .refine(({ me, opp }) => me !== null || opp === null, { path: ['me'] })
-  .refine(({ me, opp }) => opp !== null || me === null, { path: ['opp'] });
+  .superRefine(({ me, opp }, context) => {
+    const hasOneScore = (me === null) !== (opp === null);
+    if (hasOneScore && context.issues.length === 0) {
+      context.addIssue({ code: 'custom', path: [me === null ? 'me' : 'opp'] });
+    }
+  });
 
 const sharedInputShape = {
   durationMin: typedIntegerSchema.pipe(boutLogSchema.shape.durationMin),

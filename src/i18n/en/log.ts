@@ -36,7 +36,7 @@ export const log = {
   },
   filter: {
     search: 'Search logs',
-    searchPlaceholder: 'Search opponents, notes, places',
+    searchPlaceholder: 'Search names, notes, places',
     kinds: { all: 'All', training: 'Training', bout: 'Bouts' },
     allWeapons: 'All weapons',
     tag: 'Tag',
@@ -45,7 +45,7 @@ export const log = {
   },
   list: {
     daySummary: 'Day summary: {{day}}, {{totals}}',
-    intensity: 'intensity {{intensity}}',
+    intensity: 'intensity\u00A0{{intensity}}',
   },
   editor: {
     newTitles: { training: 'New training log', bout: 'New bout log' },
@@ -59,7 +59,6 @@ export const log = {
     withdrawal: 'Withdrawal',
     withdrawals: { none: 'No withdrawal', me: 'I withdrew', opp: 'Opponent withdrew' },
     opponent: 'Opponent',
-    directEliminationShort: 'DE',
     focusPlaceholder: 'What you worked on',
     startedAt: 'Date and time',
     duration: 'Duration',
@@ -89,7 +88,6 @@ export const log = {
     addReview: 'Add your review',
     addReviewDetail: 'Self-ratings, notes and tags',
     headToHead: 'Head to head',
-    headToHeadDetail: 'Your record against {{name}}',
     timeline: 'Touch timeline',
     touchCount_one: '{{count}} touch',
     touchCount_other: '{{count}} touches',

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { get, useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
 import { FormContent, Screen, StackHeader } from '../../components/layout';
-import { LogFields } from '../../components/log/editor/LogFields';
+import { LogFields, TEXT_INPUT_NAMES } from '../../components/log/editor/LogFields';
 import { MissingLog } from '../../components/log/MissingLog';
 import { TemplateSummary } from '../../components/log/TemplateSummary';
 import { buildOptions, Button, SegmentedControl } from '../../components/ui';
@@ -28,13 +28,15 @@ function LogEditor({ navigation, route: { params }, initialDraft }: LogEditorPro
   const isBlankLog = params === undefined;
   const isStoredLog = !isBlankLog && 'logId' in params;
 
-  const { control, formState, handleSubmit, resetField } = useForm<
+  const { control, formState, handleSubmit, resetField, setFocus } = useForm<
     LogFormValues,
     unknown,
     LogDraft
   >({
     resolver: zodResolver(logFormSchema),
     defaultValues: createLogFormValues(initialDraft),
+    // The built-in focus follows mounting order, which is not screen order after a kind switch.
+    shouldFocusError: false,
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
   const changedFieldNames = Object.keys(formState.dirtyFields).filter((name) => name !== 'kind');
@@ -54,10 +56,15 @@ function LogEditor({ navigation, route: { params }, initialDraft }: LogEditorPro
     else navigation.replace('LogDetail', { logId: draft.log.id });
   }
 
+  function focusFirstError(errors: FieldErrors<LogFormValues>): void {
+    const inputName = TEXT_INPUT_NAMES.find((name) => get(errors, name));
+    if (inputName) setFocus(inputName);
+  }
+
   function submitForm(): Promise<void> {
-    // The form scrolls to the first invalid input by focusing it, which requires it to be blurred.
+    // An invalid input scrolls into view when it gains focus, so it must not have focus already.
     Keyboard.dismiss();
-    return handleSubmit(saveAndClose)();
+    return handleSubmit(saveAndClose, focusFirstError)();
   }
 
   return (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLogbook } from '../../../hooks/useAppStore';
-import { Glyph } from '../../common/Glyph';
-import { ListRow, RowGroup, SectionHeader, Tile } from '../../ui';
+import { GearTile } from '../../bag/GearTile';
+import { ListRow, RowGroup, SectionHeader } from '../../ui';
 
 export function GearLinks({ gearIds }: { gearIds: readonly string[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -17,12 +17,9 @@ export function GearLinks({ gearIds }: { gearIds: readonly string[] }): ReactEle
         {items.map((item) => (
           <ListRow
             key={item.id}
-            leading={
-              <Tile>
-                <Glyph name={item.category} />
-              </Tile>
-            }
+            leading={<GearTile item={item} />}
             title={item.name}
+            subtitle={t(`bag.categories.${item.category}`)}
             hasChevron
             onPress={() => navigation.navigate('GearDetail', { itemId: item.id })}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../domain/fields';
 import { STAGES } from '../../../domain/log/log';
 import { OpponentField } from '../../common/OpponentField';
-import { Chip, ChipGroup, Field } from '../../ui';
+import { Chip, ChipScroller, Field } from '../../ui';
 import type { LogFormProps } from './logForm';
 import { ScoreCard } from './ScoreCard';
 
@@ -31,22 +31,18 @@ export function BoutFields({ control }: LogFormProps): ReactElement {
         name="stage"
         render={({ field }) => (
           <Field label={t('fencing.stage')}>
-            <ChipGroup>
-              {STAGES.map((stage) => {
-                const label = t(`fencing.stages.${stage}`);
-                const isSelected = field.value === stage;
-                return (
-                  <Chip
-                    key={stage}
-                    role="radio"
-                    label={label}
-                    text={stage === 'de' ? t('log.editor.directEliminationShort') : label}
-                    isSelected={isSelected}
-                    onPress={() => field.onChange(isSelected ? null : stage)}
-                  />
-                );
-              })}
-            </ChipGroup>
+            <ChipScroller>
+              {STAGES.map((stage) => (
+                <Chip
+                  key={stage}
+                  role="radio"
+                  label={t(`fencing.stages.${stage}`)}
+                  text={t(stage === 'de' ? 'results.shortStages.de' : `fencing.stages.${stage}`)}
+                  isSelected={field.value === stage}
+                  onPress={() => field.onChange(field.value === stage ? null : stage)}
+                />
+              ))}
+            </ChipScroller>
           </Field>
         )}
       />

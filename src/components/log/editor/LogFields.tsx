@@ -11,6 +11,18 @@ import { RequiredFields } from './RequiredFields';
 import { ReviewFields } from './ReviewFields';
 import { TagsField } from './TagsField';
 
+/** The inputs that can be invalid, from top to bottom. */
+export const TEXT_INPUT_NAMES = [
+  'score.me',
+  'score.opp',
+  'opponentName',
+  'focus',
+  'durationMin',
+  'notes',
+  'location',
+  'tags',
+] as const;
+
 /** Every editable field of the form's current kind of log. */
 export function LogFields({ control }: LogFormProps): ReactElement {
   const { t } = useTranslation();

@@ -2,15 +2,19 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { RatingName } from '../../../domain/log/log';
 import { formatRating } from '../../../i18n/formatLog';
-import { MIN_TOUCH_TARGET, useTheme } from '../../../theme';
+import { MIN_TOUCH_TARGET, spacing, useTheme } from '../../../theme';
 import { Text } from '../../ui';
 import type { LogFormProps } from './logForm';
 
 /** The native slider has no unset state, so this position stands for null. */
 const UNRATED_POSITION = 0;
+
+/** Below this screen width, at the default text size, the track needs a line of its own. */
+const MIN_INLINE_WIDTH = 360;
 
 interface RatingSliderProps extends LogFormProps {
   name: RatingName | 'intensity';
@@ -23,39 +27,70 @@ export function RatingSlider({ control, name, label, max }: RatingSliderProps): 
   const { colors } = useTheme();
   const { field } = useController({ control, name });
   const rating = field.value ?? null;
+  const isStacked = useSafeAreaFrame().width / PixelRatio.getFontScale() < MIN_INLINE_WIDTH;
+
+  const labelText = (
+    <Text variant="bodyStrong" style={styles.label}>
+      {label}
+    </Text>
+  );
+  const valueText = (
+    <Text variant="caption" color="onSurfaceVariant">
+      {rating !== null && <Text variant="figureSmall">{rating}</Text>}
+      {rating === null ? t('log.notRated') : ` / ${max}`}
+    </Text>
+  );
+  const slider = (
+    <Slider
+      // The native component does not accept the aria-* aliases.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: formatRating(rating, max) }}
+      minimumValue={UNRATED_POSITION}
+      maximumValue={max}
+      step={1}
+      tapToSeek
+      value={rating ?? UNRATED_POSITION}
+      onValueChange={(position) => field.onChange(position === UNRATED_POSITION ? null : position)}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.outlineStrong}
+      thumbTintColor={rating === null ? colors.onSurfaceVariant : colors.primary}
+      style={styles.slider}
+    />
+  );
+
+  if (isStacked) {
+    return (
+      <View>
+        <View style={styles.stackedHeader}>
+          {labelText}
+          {valueText}
+        </View>
+        {slider}
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
-      <Text variant="bodyStrong" style={styles.label}>
-        {label}
-      </Text>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: formatRating(rating, max) }}
-        minimumValue={UNRATED_POSITION}
-        maximumValue={max}
-        step={1}
-        tapToSeek
-        value={rating ?? UNRATED_POSITION}
-        onValueChange={(position) =>
-          field.onChange(position === UNRATED_POSITION ? null : position)
-        }
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.outlineStrong}
-        thumbTintColor={rating === null ? colors.onSurfaceVariant : colors.primary}
-        style={styles.slider}
-      />
-      <Text variant="caption" color="onSurfaceVariant" align="right" style={styles.value}>
-        {rating !== null && <Text variant="figureSmall">{rating}</Text>}
-        {rating === null ? t('log.notRated') : ` / ${max}`}
-      </Text>
+      {labelText}
+      <View style={styles.track}>{slider}</View>
+      <View style={styles.value}>{valueText}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
-  label: { minWidth: 78, paddingRight: 8 },
-  slider: { flex: 1, height: MIN_TOUCH_TARGET },
-  // A fixed width keeps the track from resizing during a drag.
-  value: { width: 66 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stackedHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 30,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  label: { minWidth: 78, paddingRight: spacing.sm },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_TARGET },
+  // Wider than any value, so that the track does not resize during a drag.
+  value: { alignItems: 'flex-end', minWidth: 66 },
 });

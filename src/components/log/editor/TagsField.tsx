@@ -50,7 +50,22 @@ export function TagsField({ control }: LogFormProps): ReactElement {
         error={exceededLimit ? t(`log.editor.tagErrors.${exceededLimit}`, TAG_LIMITS) : undefined}
         onChangeText={(text) => onChange({ confirmedTags, pendingText: text })}
         onSubmitEditing={confirmPendingText}
-      />
+      >
+        {confirmedTags.length > 0 && (
+          <ChipGroup>
+            {confirmedTags.map((tag) => (
+              <Chip
+                key={tag}
+                text={tag}
+                label={t('log.editor.removeTag', { tag })}
+                isSelected
+                trailingIcon="close"
+                onPress={() => removeTag(tag)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </TextField>
       {suggestions.length > 0 && confirmedTags.length < MAX_TAG_COUNT && (
         <ChipScroller>
           {suggestions.map((tag) => (
@@ -63,20 +78,6 @@ export function TagsField({ control }: LogFormProps): ReactElement {
             />
           ))}
         </ChipScroller>
-      )}
-      {confirmedTags.length > 0 && (
-        <ChipGroup>
-          {confirmedTags.map((tag) => (
-            <Chip
-              key={tag}
-              text={tag}
-              label={t('log.editor.removeTag', { tag })}
-              isSelected
-              trailingIcon="close"
-              onPress={() => removeTag(tag)}
-            />
-          ))}
-        </ChipGroup>
       )}
     </>
   );
