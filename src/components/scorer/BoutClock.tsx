@@ -26,14 +26,20 @@ function describePeriod(bout: LiveBout): string | null {
   return i18n.t('scorer.clock.period', { periodNumber, periodCount: bout.periodCount });
 }
 
+function describeBreak(bout: LiveBout): string {
+  const detail = isClockRunning(bout)
+    ? i18n.t('scorer.clock.nextPeriod', { periodNumber: getPeriodNumber(bout) + 1 })
+    : i18n.t('scorer.clock.paused');
+  return joinDetails([i18n.t('scorer.clock.break'), detail]);
+}
+
 function describeClock(bout: LiveBout): string {
   const state = getBoutState(bout);
   if (bout.isDoubleAnnulled) return i18n.t('scorer.clock.doubleAnnulled');
   if (state === 'awaitingPriority') return i18n.t('scorer.clock.awaitingPriority');
-  return joinDetails([
-    state === 'break' ? i18n.t('scorer.clock.break') : describePeriod(bout),
-    i18n.t(isClockRunning(bout) ? 'scorer.clock.running' : 'scorer.clock.paused'),
-  ]);
+  if (state === 'break') return describeBreak(bout);
+  const stateKey = state === 'running' ? 'scorer.clock.running' : 'scorer.clock.paused';
+  return joinDetails([describePeriod(bout), i18n.t(stateKey)]);
 }
 
 function ClockFace({ bout }: { bout: LiveBout }): ReactElement {

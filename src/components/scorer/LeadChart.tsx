@@ -5,7 +5,7 @@ import { buildTimeline, type Touch } from '../../domain/bout/touch';
 import { fencerColors, spacing, useTheme } from '../../theme';
 import { Text } from '../ui';
 
-const PLOT_HEIGHT = 72;
+const DEFAULT_HEIGHT = 120;
 const LEVEL_BAR_HEIGHT = 4;
 /** Keeps the bars of a short bout narrow. */
 const MIN_COLUMN_COUNT = 7;
@@ -15,7 +15,7 @@ interface LeadChartProps {
   opponentName: string;
 }
 
-/** One bar for the lead after each touch. The plot grows or shrinks to fill its parent. */
+/** One bar for the lead after each touch. It fills a parent that has a fixed height. */
 export function LeadChart({ touches, opponentName }: LeadChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -68,8 +68,8 @@ export function LeadChart({ touches, opponentName }: LeadChartProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  plot: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, height: PLOT_HEIGHT },
+  chart: { flexGrow: 1, flexShrink: 1, gap: spacing.xs, height: DEFAULT_HEIGHT },
+  plot: { flex: 1, flexDirection: 'row' },
   axis: { position: 'absolute', left: 0, right: 0, height: 1, marginTop: -0.5 },
   bar: { position: 'absolute', left: '7%', right: '7%', borderRadius: 4 },
   levelBar: { height: LEVEL_BAR_HEIGHT, marginTop: -LEVEL_BAR_HEIGHT / 2 },

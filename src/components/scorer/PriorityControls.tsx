@@ -19,7 +19,7 @@ function pickRandomFencer(): Fencer {
 export function PriorityControls({ status }: { status: BoutStatus }): ReactElement {
   const { t } = useTranslation();
   const { dispatchBoutEvent } = useActions();
-  const { gap, touchListHeight, mainButtonSize } = useScorerLayout();
+  const { isCompact, gap, touchListHeight, mainButtonSize } = useScorerLayout();
   const isGuarded = usePressGuard();
   const names = getSideNames(status);
 
@@ -30,7 +30,12 @@ export function PriorityControls({ status }: { status: BoutStatus }): ReactEleme
   return (
     <>
       <View style={[styles.refereeDraw, { gap, minHeight: touchListHeight }]}>
-        <Text variant="label" color="onSurfaceVariant" align="center">
+        {!isCompact && (
+          <Text variant="bodyStrong" align="center">
+            {t('scorer.priority.explanation')}
+          </Text>
+        )}
+        <Text variant="caption" color="onSurfaceVariant" align="center">
           {t('scorer.priority.prompt')}
         </Text>
         <ControlRow>

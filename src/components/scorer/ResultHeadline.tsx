@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { LiveBout } from '../../domain/bout/liveBout';
 import { getFencedMs } from '../../domain/bout/period';
 import { getStanding } from '../../domain/bout/standing';
+import { getEndReason } from '../../domain/bout/state';
 import type { BoutLog } from '../../domain/log/log';
 import { calculateBoutTotals, type BoutResult } from '../../domain/log/result';
 import { MS_PER_SECOND } from '../../domain/timer';
@@ -31,8 +32,9 @@ export function ResultHeadline({ bout, log, result }: ResultHeadlineProps): Reac
   const { isCompact, gap } = useScorerLayout();
   const history = useOpponentHistory(bout.opponentName ?? '');
   const time = formatClock(Math.floor(getFencedMs(bout) / MS_PER_SECOND));
+  const reason = log.winReason ?? getEndReason(bout);
   const details = joinDetails([
-    log.winReason && t(`scorer.result.winReasons.${log.winReason}`),
+    reason !== null && reason !== 'target' && t(`scorer.result.reasons.${reason}`),
     t('scorer.result.fencedTime', { time }),
     history && describeStanding(history.opponent.name, [log, ...history.bouts]),
   ]);

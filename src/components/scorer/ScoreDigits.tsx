@@ -1,31 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
 import { scoringBoxColors } from '../../theme/scoringBox';
 import { SevenSegmentDisplay } from './SevenSegmentDisplay';
-import { useScorerLayout } from './useScorerLayout';
 
-const DIGIT_SIZE_TO_WIDTH_RATIO = 0.6;
-const DIGIT_SIZE_TO_HEIGHT_RATIO = 0.88;
+const FONT_SIZE_TO_SCREEN_WIDTH = 0.235;
+const FONT_SIZE_TO_AVAILABLE_HEIGHT = 0.88;
 
-/** Scales the digits to the space that the panel has left. */
+/** A panel's score, as large as the screen's width and the panel's free height allow. */
 export function ScoreDigits({ score }: { score: number }): ReactElement {
-  const [fontSize, setFontSize] = useState(useScorerLayout().initialScoreFontSize);
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const fontSize = Math.min(
+    useSafeAreaFrame().width * FONT_SIZE_TO_SCREEN_WIDTH,
+    availableHeight * FONT_SIZE_TO_AVAILABLE_HEIGHT,
+  );
 
-  function fitDigits({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const maxFontSize = Math.min(
-      layout.width * DIGIT_SIZE_TO_WIDTH_RATIO,
-      layout.height * DIGIT_SIZE_TO_HEIGHT_RATIO,
-    );
-    // A hidden tab reports an empty layout.
-    if (maxFontSize > 0) setFontSize(Math.ceil(maxFontSize));
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports a height of 0, which is not a valid font size.
+    if (layout.height > 0) setAvailableHeight(layout.height);
   }
 
   return (
-    <View onLayout={fitDigits} style={styles.digits}>
+    <View onLayout={handleLayout} style={styles.digits}>
       <SevenSegmentDisplay
         text={String(score)}
         unlitText="88"
-        fontSize={fontSize}
+        fontSize={Math.ceil(fontSize)}
         color={scoringBoxColors.onPanel}
       />
     </View>
@@ -33,5 +34,10 @@ export function ScoreDigits({ score }: { score: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  digits: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  digits: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -spacing.sm,
+  },
 });

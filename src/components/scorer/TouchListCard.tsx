@@ -18,7 +18,8 @@ export function TouchListCard({ status }: { status: BoutStatus }): ReactElement 
           {t('scorer.touches.empty')}
         </Text>
       ) : (
-        <ScrollView contentContainerStyle={styles.content}>
+        // The key scrolls the list back to the newest touch.
+        <ScrollView key={status.touches.length} contentContainerStyle={styles.content}>
           <TouchList status={status} />
         </ScrollView>
       )}

@@ -5,8 +5,6 @@ interface ScorerLayout {
   isCompact: boolean;
   gap: number;
   clockFontSize: number;
-  /** Applies until a panel has measured itself. */
-  initialScoreFontSize: number;
   touchListHeight: number;
   leadChartHeight: number;
   mainButtonSize: 'medium' | 'large';
@@ -17,7 +15,6 @@ const REGULAR_LAYOUT: ScorerLayout = {
   isCompact: false,
   gap: 10,
   clockFontSize: 62,
-  initialScoreFontSize: 93,
   touchListHeight: 112,
   leadChartHeight: 136,
   mainButtonSize: 'large',
@@ -28,7 +25,6 @@ const COMPACT_LAYOUT: ScorerLayout = {
   isCompact: true,
   gap: 6,
   clockFontSize: 38,
-  initialScoreFontSize: 77,
   touchListHeight: 75,
   leadChartHeight: 96,
   mainButtonSize: 'medium',
