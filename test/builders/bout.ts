@@ -1,4 +1,4 @@
-import { checkpointBout } from '../../src/domain/bout/clock';
+import { checkpointBout, getClockRemainingMs } from '../../src/domain/bout/clock';
 import { applyBoutEvent, type BoutEvent } from '../../src/domain/bout/events';
 import { FORMAT_RULES } from '../../src/domain/bout/format';
 import { createBout, type LiveBout } from '../../src/domain/bout/liveBout';
@@ -20,6 +20,10 @@ export function buildBout(overrides: Partial<BoutSetup> = {}): LiveBout {
 /** A paused bout does not depend on the wall clock, so any time is valid for it. */
 export function getCheckpointTimeMs(bout: LiveBout): number {
   return (bout.breakTimer ?? bout.timer).startedAtMs ?? START_TIME_MS;
+}
+
+export function readClockMs(bout: LiveBout): number {
+  return getClockRemainingMs(bout, getCheckpointTimeMs(bout));
 }
 
 function applyStep(bout: LiveBout, step: BoutStep): LiveBout {
