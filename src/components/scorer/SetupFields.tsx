@@ -9,12 +9,13 @@ import {
   TARGET_RANGE,
   type BoutSetup,
 } from '../../domain/bout/setup';
+import { WEAPONS } from '../../domain/fields';
 import { MS_PER_MINUTE } from '../../domain/timer';
 import { i18n } from '../../i18n';
 import { formatCountdown } from '../../i18n/formatCountdown';
+import { GlyphChoice } from '../common/GlyphChoice';
 import { buildOptions, RowGroup, SegmentedControl, Text } from '../ui';
 import { StepperRow } from './StepperRow';
-import { WeaponPicker } from './WeaponPicker';
 
 function describeRules(setup: BoutSetup): string {
   if (setup.format === 'practice') return i18n.t('scorer.setup.rules.practice');
@@ -39,7 +40,12 @@ export function SetupFields({ setup, onChange }: SetupFieldsProps): ReactElement
 
   return (
     <>
-      <WeaponPicker value={setup.weapon} onChange={(weapon) => onChange({ ...setup, weapon })} />
+      <GlyphChoice
+        label={t('fencing.weapon')}
+        options={buildOptions(WEAPONS, (weapon) => t(`fencing.weapons.${weapon}`))}
+        value={setup.weapon}
+        onChange={(weapon) => onChange({ ...setup, weapon })}
+      />
       <View style={styles.format}>
         <SegmentedControl
           label={t('scorer.setup.format')}
