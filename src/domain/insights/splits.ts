@@ -1,5 +1,5 @@
-import type { Log, Stage } from '../log/log';
-import { addBoutToTotals, createBoutTotals, type WinRecord } from '../log/result';
+import type { BoutLog, Log, Stage } from '../log/log';
+import { calculateBoutTotals, type WinRecord } from '../log/result';
 import type { HeadToHead } from '../opponent/headToHead';
 import type { Hand } from '../opponent/opponent';
 
@@ -16,13 +16,16 @@ const GROUP_BY_STAGE: Record<Stage, StageGroup | null> = {
 
 /** Bouts with the stage `other` or no stage are in neither group. */
 export function splitByStageGroup(logs: readonly Log[]): Record<StageGroup, WinRecord> {
-  const records = { practice: createBoutTotals(), competition: createBoutTotals() };
+  const boutsByGroup: Record<StageGroup, BoutLog[]> = { practice: [], competition: [] };
   logs.forEach((log) => {
     if (log.kind !== 'bout' || log.stage === null) return;
     const group = GROUP_BY_STAGE[log.stage];
-    if (group) addBoutToTotals(records[group], log);
+    if (group) boutsByGroup[group].push(log);
   });
-  return records;
+  return {
+    practice: calculateBoutTotals(boutsByGroup.practice),
+    competition: calculateBoutTotals(boutsByGroup.competition),
+  };
 }
 
 /** Opponents whose hand is unknown are in neither group. */

@@ -28,38 +28,28 @@ export interface BoutTotals extends WinRecord {
   differential: number;
 }
 
-export function createBoutTotals(): BoutTotals {
-  return {
-    boutCount: 0,
-    winCount: 0,
-    lossCount: 0,
-    drawCount: 0,
-    touchesScored: 0,
-    touchesReceived: 0,
-    differential: 0,
-  };
-}
-
-/** Mutates `totals`, so that one pass can sum many groups. Skips a bout without a result. */
-export function addBoutToTotals(totals: BoutTotals, bout: BoutLog): void {
-  const result = getBoutResult(bout);
-  if (result === null) return;
-  totals.boutCount += 1;
-  if (result === 'win') totals.winCount += 1;
-  else if (result === 'loss') totals.lossCount += 1;
-  else totals.drawCount += 1;
-  totals.touchesScored += bout.myScore ?? 0;
-  totals.touchesReceived += bout.oppScore ?? 0;
-  totals.differential = totals.touchesScored - totals.touchesReceived;
-}
-
 /** Sums the bouts in `logs`. Training logs and bouts without a result are skipped. */
 export function calculateBoutTotals(logs: readonly Log[]): BoutTotals {
-  const totals = createBoutTotals();
-  logs.forEach((log) => {
-    if (log.kind === 'bout') addBoutToTotals(totals, log);
-  });
-  return totals;
+  const resultCounts = { win: 0, loss: 0, draw: 0 };
+  let touchesScored = 0;
+  let touchesReceived = 0;
+  for (const log of logs) {
+    if (log.kind !== 'bout') continue;
+    const result = getBoutResult(log);
+    if (result === null) continue;
+    resultCounts[result] += 1;
+    touchesScored += log.myScore ?? 0;
+    touchesReceived += log.oppScore ?? 0;
+  }
+  return {
+    boutCount: resultCounts.win + resultCounts.loss + resultCounts.draw,
+    winCount: resultCounts.win,
+    lossCount: resultCounts.loss,
+    drawCount: resultCounts.draw,
+    touchesScored,
+    touchesReceived,
+    differential: touchesScored - touchesReceived,
+  };
 }
 
 /** Returns the nearest whole percentage, or null if `boutCount` is 0. */

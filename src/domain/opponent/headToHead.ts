@@ -1,5 +1,5 @@
 import type { BoutLog, Log } from '../log/log';
-import { addBoutToTotals, calculateBoutTotals, type BoutTotals } from '../log/result';
+import { calculateBoutTotals, type BoutTotals } from '../log/result';
 import { searchOpponents } from './history';
 import type { Opponent } from './opponent';
 
@@ -7,38 +7,39 @@ export interface HeadToHead {
   opponent: Opponent;
   /** Unlike `totals.boutCount`, this includes bouts without a result. */
   loggedBoutCount: number;
+  /** 0 if there is no bout. */
+  lastBoutAtMs: number;
   totals: BoutTotals;
 }
 
+/** `bouts` is sorted newest first. */
 export function summarizeBouts(opponent: Opponent, bouts: readonly BoutLog[]): HeadToHead {
-  return { opponent, loggedBoutCount: bouts.length, totals: calculateBoutTotals(bouts) };
+  return {
+    opponent,
+    loggedBoutCount: bouts.length,
+    lastBoutAtMs: bouts[0] ? Date.parse(bouts[0].startedAt) : 0,
+    totals: calculateBoutTotals(bouts),
+  };
 }
 
-/**
- * Returns a record for each of `opponents`, sorted by bout count. Among equal counts the most
- * recently fenced comes first, because `logs` is sorted newest first.
- */
+function compareMostFencedFirst(first: HeadToHead, second: HeadToHead): number {
+  return second.loggedBoutCount - first.loggedBoutCount || second.lastBoutAtMs - first.lastBoutAtMs;
+}
+
+/** Returns a record for each of `opponents`, sorted by bout count and then by latest bout. */
 export function calculateHeadToHeads(
   logs: readonly Log[],
   opponents: readonly Opponent[],
 ): HeadToHead[] {
-  const headToHeadById = new Map(
-    opponents.map((opponent) => [opponent.id, summarizeBouts(opponent, [])]),
+  const boutsByOpponentId = new Map<string | null, BoutLog[]>(
+    opponents.map((opponent) => [opponent.id, []]),
   );
-  const withBouts: HeadToHead[] = [];
-  logs.forEach((log) => {
-    if (log.kind !== 'bout' || log.opponentId === null) return;
-    const headToHead = headToHeadById.get(log.opponentId);
-    if (!headToHead) return;
-    if (headToHead.loggedBoutCount === 0) withBouts.push(headToHead);
-    headToHead.loggedBoutCount += 1;
-    addBoutToTotals(headToHead.totals, log);
-  });
-  withBouts.sort((first, second) => second.loggedBoutCount - first.loggedBoutCount);
-  const withoutBouts = [...headToHeadById.values()].filter(
-    (headToHead) => headToHead.loggedBoutCount === 0,
-  );
-  return [...withBouts, ...withoutBouts];
+  for (const log of logs) {
+    if (log.kind === 'bout') boutsByOpponentId.get(log.opponentId)?.push(log);
+  }
+  return opponents
+    .map((opponent) => summarizeBouts(opponent, boutsByOpponentId.get(opponent.id) ?? []))
+    .sort(compareMostFencedFirst);
 }
 
 export function searchHeadToHeads(headToHeads: readonly HeadToHead[], query: string): HeadToHead[] {
