@@ -1,6 +1,7 @@
 import { fromUint8Array, toUint8Array } from 'js-base64';
 import { BackupError } from './BackupError';
 import { calculateCrc32 } from './gzip';
+import type { ProgressCallback } from './progress';
 
 const COMPACT_VERSION = 1;
 
@@ -62,10 +63,19 @@ function parsePart(text: string): CompactPart {
   return { backupId, partNumber, partCount, checksum, bytes };
 }
 
-/** Returns every part in `text`, each verified against its checksum. */
-export function parseParts(text: string): CompactPart[] {
+/** Resolves to every part in `text`, each verified against its checksum. */
+export async function parseParts(
+  text: string,
+  onProgress: ProgressCallback,
+): Promise<CompactPart[]> {
   const [, ...partTexts] = text.replace(IGNORED_CHARACTERS, '').split(HEADER_START);
-  return partTexts.map(parsePart);
+  const parts: CompactPart[] = [];
+  for (const partText of partTexts) {
+    // A single part is too quick to report progress for.
+    if (parts.length > 0) await onProgress(parts.length / partTexts.length);
+    parts.push(parsePart(partText));
+  }
+  return parts;
 }
 
 /** Returns the distinct parts in order. Throws if they are not all from the backup of the first. */

@@ -4,8 +4,7 @@ import { getRepairCandidates, splitLines } from './textRepair';
 /** An opening brace, then a straight or curly quote. `>` is a mail's quote prefix. */
 const OBJECT_START = /\{[\s>]*["\u201C-\u201E]/;
 
-/** A brace, or a string literal, which may be unterminated. */
-const BRACE_OR_STRING = /[{}]|"[^"\\]*(?:\\[^][^"\\]*)*"?/g;
+const CHARACTERS_AFTER_STRING = ',:]} \t\r\n';
 
 export function containsJsonObject(text: string): boolean {
   return OBJECT_START.test(text);
@@ -22,14 +21,23 @@ function tryParseJson(json: string): unknown {
 /** Returns the length of the object at the start of `text`, or the reason that it has no end. */
 function measureObject(text: string): number | 'truncated' | 'malformed' {
   let depth = 0;
-  for (const match of text.matchAll(BRACE_OR_STRING)) {
-    const token = match[0];
-    const endIndex = match.index + token.length;
-    if (token === '{') depth += 1;
-    else if (token === '}') depth -= 1;
-    // A word directly after a string means that a quote is missing or extra.
-    else if (/\w/.test(text.charAt(endIndex))) return 'malformed';
-    if (depth === 0) return endIndex;
+  let isInString = false;
+  for (let index = 0; index < text.length; index += 1) {
+    const character = text[index];
+    if (character === '"') {
+      // Any other character after a string means that a quote is missing or extra.
+      if (isInString && !CHARACTERS_AFTER_STRING.includes(text.charAt(index + 1))) {
+        return 'malformed';
+      }
+      isInString = !isInString;
+    } else if (isInString) {
+      if (character === '\\') index += 1;
+    } else if (character === '{') {
+      depth += 1;
+    } else if (character === '}') {
+      depth -= 1;
+      if (depth === 0) return index + 1;
+    }
   }
   return 'truncated';
 }
@@ -49,7 +57,8 @@ export function extractJson(text: string): unknown {
   const startIndex = text.search(OBJECT_START);
   if (startIndex === -1) throw new BackupError({ code: 'notBackup' });
 
-  const json = text.slice(startIndex, text.lastIndexOf('}') + 1);
+  // `serializeBackup` escapes the user's own no-break spaces, so these came from another app.
+  const json = text.slice(startIndex, text.lastIndexOf('}') + 1).replaceAll('\u00A0', ' ');
   const value = tryParseJson(json);
   if (value !== undefined) return value;
 

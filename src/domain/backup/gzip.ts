@@ -1,9 +1,9 @@
-import { DecodeUTF8, Gunzip, Gzip, gzipSync, strToU8 } from 'fflate';
+import { DecodeUTF8, EncodeUTF8, Gunzip, Gzip, gzipSync } from 'fflate';
 import { BackupError } from './BackupError';
 import { MAX_BACKUP_SIZE } from './format';
 import { forEachChunk, type ProgressCallback } from './progress';
 
-const DEFLATE_CHUNK_BYTES = 65_536;
+const DEFLATE_CHUNK_LENGTH = 65_536;
 
 /** DEFLATE expands at most 1,032 times, so one chunk yields under 17 MB. */
 const INFLATE_CHUNK_BYTES = 16_384;
@@ -11,10 +11,10 @@ const INFLATE_CHUNK_BYTES = 16_384;
 /** A gzip stream ends with the CRC-32 and the length of its content (RFC 1952, 2.3.1). */
 const TRAILER_BYTES = 8;
 
-function readTrailer(gzipBytes: Uint8Array): { crc32: number; contentBytes: number } {
+function readTrailer(gzipBytes: Uint8Array): { crc32: number; contentByteCount: number } {
   if (gzipBytes.length < TRAILER_BYTES) throw new BackupError({ code: 'malformed' });
   const trailer = new DataView(gzipBytes.slice(-TRAILER_BYTES).buffer);
-  return { crc32: trailer.getUint32(0, true), contentBytes: trailer.getUint32(4, true) };
+  return { crc32: trailer.getUint32(0, true), contentByteCount: trailer.getUint32(4, true) };
 }
 
 /** Returns eight hexadecimal digits. fflate exposes CRC-32 only through the trailer it writes. */
@@ -37,15 +37,19 @@ export async function compressText(
   text: string,
   onProgress: ProgressCallback,
 ): Promise<Uint8Array> {
-  const bytes = strToU8(text);
-  if (bytes.length > MAX_BACKUP_SIZE) throw new BackupError({ code: 'tooLarge' });
-
   const outputChunks: Uint8Array[] = [];
+  let inputByteCount = 0;
   const gzip = new Gzip({ mtime: 0 }, (chunk) => outputChunks.push(chunk));
-  const chunkOptions = { length: bytes.length, chunkLength: DEFLATE_CHUNK_BYTES, onProgress };
-  await forEachChunk(chunkOptions, (startIndex, endIndex) =>
-    gzip.push(bytes.subarray(startIndex, endIndex), endIndex === bytes.length),
-  );
+  // The encoder holds back half of a surrogate pair until the next chunk completes it.
+  const encoder = new EncodeUTF8((chunk, isFinal) => {
+    inputByteCount += chunk.length;
+    gzip.push(chunk, isFinal);
+  });
+  const chunkOptions = { length: text.length, chunkLength: DEFLATE_CHUNK_LENGTH, onProgress };
+  await forEachChunk(chunkOptions, (startIndex, endIndex) => {
+    encoder.push(text.slice(startIndex, endIndex), endIndex === text.length);
+    if (inputByteCount > MAX_BACKUP_SIZE) throw new BackupError({ code: 'tooLarge' });
+  });
   return concatenateBytes(outputChunks);
 }
 
@@ -54,15 +58,15 @@ export async function decompressText(
   gzipBytes: Uint8Array,
   onProgress: ProgressCallback,
 ): Promise<string> {
-  if (readTrailer(gzipBytes).contentBytes > MAX_BACKUP_SIZE) {
+  if (readTrailer(gzipBytes).contentByteCount > MAX_BACKUP_SIZE) {
     throw new BackupError({ code: 'tooLarge' });
   }
 
   const textChunks: string[] = [];
-  let outputBytes = 0;
+  let outputByteCount = 0;
   const decoder = new DecodeUTF8((text) => textChunks.push(text));
   const gunzip = new Gunzip((chunk, isFinal) => {
-    outputBytes += chunk.length;
+    outputByteCount += chunk.length;
     decoder.push(chunk, isFinal);
   });
   const chunkOptions = { length: gzipBytes.length, chunkLength: INFLATE_CHUNK_BYTES, onProgress };
@@ -73,7 +77,7 @@ export async function decompressText(
       throw new BackupError({ code: 'malformed' });
     }
     // The trailer may understate the length.
-    if (outputBytes > MAX_BACKUP_SIZE) throw new BackupError({ code: 'tooLarge' });
+    if (outputByteCount > MAX_BACKUP_SIZE) throw new BackupError({ code: 'tooLarge' });
   });
   return textChunks.join('');
 }

@@ -1,15 +1,18 @@
 import type { Log } from '../log/log';
-import { opponentSchema, type Opponent } from '../opponent/opponent';
+import { planMerge } from '../opponent/merge';
+import type { Opponent } from '../opponent/opponent';
 import { getMatchKey } from '../text';
-import { validateRecord } from './validateRecords';
+import { BackupError } from './BackupError';
 
 /** Throws if the joined scouting notes are too long, because shortening them would lose text. */
 function combineProfiles(target: Opponent, source: Opponent, sourceIndex: number): Opponent {
-  const scoutingNote = [...new Set([target.scoutingNote, source.scoutingNote])].join('\n\n');
-  const combined = { ...target, hand: target.hand ?? source.hand, scoutingNote };
-  return validateRecord(combined, opponentSchema, {
+  const { mergedOpponent, excessNoteLength } = planMerge(source, target);
+  if (excessNoteLength === 0) return mergedOpponent;
+  throw new BackupError({
+    code: 'invalidRecordField',
     collection: 'opponents',
     recordNumber: sourceIndex + 1,
+    field: 'scoutingNote',
   });
 }
 

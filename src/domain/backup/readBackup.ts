@@ -6,7 +6,9 @@ import { MAX_BACKUP_SIZE } from './format';
 import { parseBackup, type Backup } from './parseBackup';
 import { ignoreProgress, scaleProgress, type ProgressCallback } from './progress';
 
-const DECOMPRESSION_FRACTION = 0.45;
+// The overall progress at which each phase of reading a compact backup starts.
+const DECOMPRESSION_START = 0.1;
+const VALIDATION_START = 0.45;
 
 export interface IncompleteBackup {
   status: 'incomplete';
@@ -33,7 +35,7 @@ export async function readBackup(
     return { status: 'complete', backup: await parseBackup(text, onProgress) };
   }
 
-  const newParts = parseParts(text);
+  const newParts = await parseParts(text, scaleProgress(onProgress, 0, DECOMPRESSION_START));
   if (!newParts[0]) throw new BackupError({ code: 'notBackup' });
   const { partCount } = newParts[0];
   const parts = collateParts([...earlierParts, ...newParts]);
@@ -41,8 +43,8 @@ export async function readBackup(
 
   const json = await decodeCompactBackup(
     parts,
-    scaleProgress(onProgress, 0, DECOMPRESSION_FRACTION),
+    scaleProgress(onProgress, DECOMPRESSION_START, VALIDATION_START),
   );
-  const backup = await parseBackup(json, scaleProgress(onProgress, DECOMPRESSION_FRACTION, 1));
+  const backup = await parseBackup(json, scaleProgress(onProgress, VALIDATION_START, 1));
   return { status: 'complete', backup };
 }

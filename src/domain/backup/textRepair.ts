@@ -1,4 +1,3 @@
-const NO_BREAK_SPACES = /[\u00A0\u202F]/g;
 const MAIL_QUOTE_PREFIXES = /^(?:> ?)+/gm;
 const CURLY_QUOTES = /[\u201C-\u201E]/g;
 const LINE_BREAK = /\r\n|[\r\n]/;
@@ -11,25 +10,33 @@ export function splitLines(text: string): string[] {
   return text.split(LINE_BREAK);
 }
 
-/** True if each line but the last was cut at one column, or after a space that it kept. */
-function areBreaksInserted(lines: readonly string[]): boolean {
-  const width = lines.reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
-  return lines.slice(0, -1).every((line) => line.length === width || line.endsWith(' '));
+/** Joins lines that were broken at spaces. Returns null if a break is outside the user's text. */
+function undoWordWrap(lines: readonly string[]): string | null {
+  const json = lines.map((line) => line.replace(/ $/, '')).join(' ');
+  return json.replace(USER_TEXT_FIELDS, '').includes(' ') ? null : json;
 }
 
-/** Undoes line wrapping. Returns `json` unchanged if a break may or may not stand for a space. */
+/** Joins lines that each end at the same column or after a space. Returns null for other lines. */
+function undoColumnWrap(lines: readonly string[]): string | null {
+  const width = lines.reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
+  const brokenLines = lines.slice(0, -1);
+  const isColumnWrap = brokenLines.every((line) => line.length === width || line.endsWith(' '));
+  return isColumnWrap ? lines.join('') : null;
+}
+
+/** Returns `json` unchanged unless there is exactly one way to undo its line wrapping. */
 function unwrapLines(json: string): string {
   const lines = splitLines(json);
-  const spacedJson = lines.map((line) => line.replace(/ $/, '')).join(' ');
-  const areAllBreaksInUserText = !spacedJson.replace(USER_TEXT_FIELDS, '').includes(' ');
-  if (areAllBreaksInUserText) return spacedJson;
-  return areBreaksInserted(lines) ? lines.join('') : json;
+  const wordResult = undoWordWrap(lines);
+  const columnResult = undoColumnWrap(lines);
+  const isAmbiguous = wordResult !== null && columnResult !== null && wordResult !== columnResult;
+  return isAmbiguous ? json : (wordResult ?? columnResult ?? json);
 }
 
 /** Returns the texts that a mail or notes app could have turned into `json`, most likely first. */
 export function getRepairCandidates(json: string): string[] {
-  const unquotedJson = json.replace(NO_BREAK_SPACES, ' ').replace(MAIL_QUOTE_PREFIXES, '');
-  const straightenedJson = unquotedJson.replace(CURLY_QUOTES, '"');
-  const candidates = [...new Set([unquotedJson, straightenedJson])];
+  const unprefixedJson = json.replace(MAIL_QUOTE_PREFIXES, '');
+  const straightenedJson = unprefixedJson.replace(CURLY_QUOTES, '"');
+  const candidates = [...new Set([unprefixedJson, straightenedJson])];
   return [...new Set([...candidates, ...candidates.map(unwrapLines)])];
 }

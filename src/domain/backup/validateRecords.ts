@@ -23,11 +23,7 @@ export function checkNestingDepth(value: unknown, depth = 1): void {
   for (const key in value) checkNestingDepth(value[key], depth + 1);
 }
 
-export function validateRecord<T>(
-  value: unknown,
-  schema: z.ZodType<T>,
-  location: RecordLocation,
-): T {
+function validateRecord<T>(value: unknown, schema: z.ZodType<T>, location: RecordLocation): T {
   checkNestingDepth(value);
   if (!isObject(value) || Array.isArray(value)) {
     throw new BackupError({ code: 'invalidRecord', ...location });

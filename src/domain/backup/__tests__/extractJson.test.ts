@@ -24,6 +24,7 @@ describe('plain backup text', () => {
     ['curly quotes', curlQuotes(JSON_TEXT)],
     ['one curly quote', JSON_TEXT.replace('"logs"', '"logs”')],
     ['no-break spaces as indentation', PRETTY_TEXT.replaceAll('  ', '\u00A0 ')],
+    ['no-break spaces between words', JSON_TEXT.replaceAll(' ', '\u00A0')],
     ['mail quote prefixes', PRETTY_TEXT.replace(/^/gm, '> ')],
     ['lines wrapped at column 76', wrapAtColumn(JSON_TEXT, 76)],
     ['lines wrapped at column 998', wrapAtColumn(JSON_TEXT, 998)],
@@ -50,6 +51,11 @@ describe('plain backup text', () => {
     ['a missing comma', 'malformed', JSON_TEXT.replace(',"logs"', '"logs"')],
     ['a missing quote', 'malformed', JSON_TEXT.replace('"logs"', '"logs')],
     ['two backups', 'multipleBackups', `${JSON_TEXT}\n\n${JSON_TEXT}`],
+    [
+      'one line break that may be inside a word',
+      'ambiguousLineBreaks',
+      JSON_TEXT.replace('Washed', 'Wash\ned'),
+    ],
     [
       'line breaks both inside and between words',
       'ambiguousLineBreaks',

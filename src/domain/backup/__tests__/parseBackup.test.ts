@@ -139,6 +139,16 @@ describe('opponents with matching names', () => {
     });
   });
 
+  it('refuses them if their scouting notes do not fit together', async () => {
+    const opponentsWithLongNotes = ['a', 'b'].map((letter) =>
+      buildOpponent({ scoutingNote: letter.repeat(600) }),
+    );
+
+    expect(
+      await readProblem(buildRawBackupText({ opponents: opponentsWithLongNotes })),
+    ).toMatchObject({ recordNumber: 2, field: 'scoutingNote' });
+  });
+
   it('moves their bouts to the first', async () => {
     const backup = await parseFields({ opponents, logs: [buildBoutLog({ opponentId: 'second' })] });
 
