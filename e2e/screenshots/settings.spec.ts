@@ -7,7 +7,7 @@ import {
   writeClipboard,
 } from '../support/backup';
 import { captureScreen } from '../support/captureScreen';
-import { fillField, pressButton, test } from '../support/preview';
+import { fillField, openPreview, openTab, pressButton, test } from '../support/preview';
 
 async function waitForToastToHide(page: Page, text: string | RegExp) {
   await expect(page.getByText(text)).not.toBeInViewport();
@@ -24,6 +24,12 @@ test('settings and its sheets', async ({ page }) => {
   await pressButton(page, 'Delete all data');
   await fillField(page, 'Type DELETE to confirm', 'DELETE');
   await captureScreen(page, 'settings-delete-all');
+});
+
+test('backup reminder', async ({ page }) => {
+  await openPreview(page, '?demo=148');
+  await openTab(page, 'Log');
+  await captureScreen(page, 'backup-reminder');
 });
 
 test('restore of a plain backup', async ({ page }) => {

@@ -6,7 +6,7 @@ export async function openSettings(page: Page, query = '') {
   await pressButton(page, 'Settings');
 }
 
-export function readClipboard(page: Page): Promise<string> {
+function readClipboard(page: Page): Promise<string> {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 

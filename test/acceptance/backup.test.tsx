@@ -45,10 +45,16 @@ describe('invalid clipboard text', () => {
     ['This text is not a Sixte backup, or its start is missing.', 'hello'],
     ['The clipboard is empty, or pasting was not allowed.', ''],
     ['The backup is cut off. Copy it again, right to the end.', buildBackupText().slice(0, 500)],
-    ['The backup is from a newer version of Sixte. Update the app first.', buildRawBackupText({ schemaVersion: 2 })],
+    [
+      'The backup is from a newer version of Sixte. Update the app first.',
+      buildRawBackupText({ schemaVersion: 2 }),
+    ],
     ['Missing or invalid list of gear.', buildRawBackupText({ gear: undefined })],
     ['Log 1 cannot be read.', buildRawBackupText({ logs: [null] })],
-    ['Log 2: missing or invalid opponent score.', buildRawBackupText({ logs: [log, buildBoutLog({ oppScore: 99 })] })],
+    [
+      'Log 2: missing or invalid opponent score.',
+      buildRawBackupText({ logs: [log, buildBoutLog({ oppScore: 99 })] }),
+    ],
     ['Log 2 has the same ID as an earlier one.', buildRawBackupText({ logs: [log, log] })],
   ])('changes nothing and says "%s"', async (expectedCause, text) => {
     const services = await renderSettings({ logbook: LINKED_LOGBOOK });
@@ -83,9 +89,18 @@ describe('restore preview', () => {
 
   it.each([
     ['2 logs on this phone are not in the backup.', { logs: [buildBoutLog(), buildBoutLog()] }],
-    ['1 log will lose its latest changes.', { logs: [buildBoutLog({ id: 'bout', updatedAt: '2026-01-01T00:00:00.000Z' })] }],
-    ['It is restored without that link.', { ...LINKED_LOGBOOK, gear: [] }],
-    ['1 opponent is merged with another of the same name.', { opponents: [buildOpponent(), buildOpponent()] }],
+    [
+      '1 log will lose its latest changes.',
+      { logs: [buildBoutLog({ id: 'bout', updatedAt: '2026-01-01T00:00:00.000Z' })] },
+    ],
+    [
+      '1 log will lose its links to missing gear, templates or opponents.',
+      { ...LINKED_LOGBOOK, gear: [] },
+    ],
+    [
+      '1 opponent is merged with another of the same name.',
+      { opponents: [buildOpponent(), buildOpponent()] },
+    ],
   ])('says "%s"', async (expectedText, backupLogbook) => {
     const services = await renderSettings({ logbook: LINKED_LOGBOOK });
 

@@ -84,7 +84,10 @@ describe('causes', () => {
   it.each<[string, (storage: FakeStorage) => unknown]>([
     ['Some saved data is damaged', (storage) => storage.values.set('b/gear/0', '7')],
     ['Some saved data is missing', (storage) => storage.values.delete('b/gear/0')],
-    ['The phone could not open some saved data', (storage) => storage.unreadableKeys.add('b/gear/0')],
+    [
+      'The phone could not open some saved data',
+      (storage) => storage.unreadableKeys.add('b/gear/0'),
+    ],
   ])('says "%s"', async (expectedCause, injectFault) => {
     await renderWithFault(injectFault);
 
@@ -101,7 +104,9 @@ describe('causes', () => {
 
 describe('try again', () => {
   it('opens the app once the read succeeds', async () => {
-    const { storage } = await renderWithFault(({ unreadableKeys }) => unreadableKeys.add('b/logs/0'));
+    const { storage } = await renderWithFault(({ unreadableKeys }) =>
+      unreadableKeys.add('b/logs/0'),
+    );
     storage.unreadableKeys.clear();
 
     await pressButton('Try again');

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import packageJson from '../../package.json';
-import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { EMPTY_LOGBOOK } from '../../src/domain/logbook';
+import { DEFAULT_PREFERENCES } from '../../src/domain/preferences';
 import { LINKED_LOGBOOK } from '../builders/backup';
 import { buildBoutLog } from '../builders/records';
-import { fillField, openTab, pressButton, pressControl, selectOption } from '../support/interactions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../support/interactions';
 import { launchStore, readStoredLogbook } from '../support/launchStore';
 import { renderApp, restartApp } from '../support/renderApp';
 import { deleteAllData, renderSettings } from '../support/settings';

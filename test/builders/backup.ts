@@ -13,7 +13,7 @@ import {
   buildTrainingLog,
 } from './records';
 
-export const EXPORTED_AT = '2026-12-28T12:00:00.000Z';
+const EXPORTED_AT = '2026-12-28T12:00:00.000Z';
 
 /** Two logs that reference a template, an opponent and a gear item. */
 export const LINKED_LOGBOOK: Logbook = {

@@ -52,6 +52,19 @@ export function BackupSection(): ReactElement {
 
   return (
     <>
+      <SectionHeader title={t('backup.title')} detail={formatLastBackup(lastBackupAt, todayMs)} />
+      <RowGroup>
+        <CopyBackupRows
+          title={t('backup.copy.action')}
+          logbook={logbook}
+          onCopied={(exportedAt) => actions.updatePreferences({ lastBackupAt: exportedAt })}
+        />
+        <RestoreRow
+          logbook={logbook}
+          warning={hasLiveRecord ? t('backup.restore.liveRecord') : undefined}
+          onRestore={restoreBackup}
+        />
+      </RowGroup>
       {canUndo && (
         <Notice
           tint="primary"
@@ -67,19 +80,6 @@ export function BackupSection(): ReactElement {
           }
         />
       )}
-      <SectionHeader title={t('backup.title')} detail={formatLastBackup(lastBackupAt, todayMs)} />
-      <RowGroup>
-        <CopyBackupRows
-          title={t('backup.copy.action')}
-          logbook={logbook}
-          onCopied={(exportedAt) => actions.updatePreferences({ lastBackupAt: exportedAt })}
-        />
-        <RestoreRow
-          logbook={logbook}
-          warning={hasLiveRecord ? t('backup.restore.liveRecord') : undefined}
-          onRestore={restoreBackup}
-        />
-      </RowGroup>
     </>
   );
 }

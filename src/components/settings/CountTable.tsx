@@ -75,8 +75,8 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   header: { paddingBottom: spacing.sm },
-  labelCell: { flex: 3 },
-  countCell: { flex: 2 },
+  labelCell: { flex: 1.2 },
+  countCell: { flex: 1 },
 });

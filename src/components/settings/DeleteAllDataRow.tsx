@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, TextField } from '../ui';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { FormSheet, TextField, useIsCompactScreen } from '../ui';
 import { ActionRow } from './ActionRow';
 
 interface DeleteAllDataProps {
@@ -14,14 +15,18 @@ function DeleteAllDataSheet({
 }: DeleteAllDataProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
+  const isCompactScreen = useIsCompactScreen();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const hasRoomForMessage = !(isCompactScreen && isKeyboardVisible);
   return (
-    <ConfirmSheet
+    <FormSheet
       title={t('settings.deleteAll.title')}
-      message={t('settings.deleteAll.message')}
-      confirmLabel={t('settings.deleteAll.confirm')}
+      message={hasRoomForMessage ? t('settings.deleteAll.message') : undefined}
+      submitLabel={t('settings.deleteAll.confirm')}
       isDestructive
-      isConfirmDisabled={typedText.trim() !== t('settings.deleteAll.keyword')}
-      onConfirm={onDelete}
+      hasUnsavedChanges={false}
+      isSubmitDisabled={typedText.trim() !== t('settings.deleteAll.keyword')}
+      onSubmit={onDelete}
       onClose={onClose}
     >
       <TextField
@@ -32,7 +37,7 @@ function DeleteAllDataSheet({
         autoCorrect={false}
         onChangeText={setTypedText}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }
 

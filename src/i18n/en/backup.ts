@@ -21,7 +21,7 @@ export const backup = {
   },
   copy: {
     action: 'Copy backup',
-    hint: 'Paste it into a note or an email to keep it safe',
+    hint: 'Keep it safe in a note or an email',
     copied: 'Backup copied',
     pasteNow: 'Paste it somewhere safe before you copy anything else.',
     failed: 'Could not copy the backup',
@@ -29,7 +29,7 @@ export const backup = {
   },
   compact: {
     action: 'Copy compact backup',
-    hint: 'Smaller, and safer to keep in a note or an email',
+    hint: 'Less text, for a large logbook',
     offerTitle: 'Try a compact backup',
     offerMessage:
       'It holds exactly the same data in far less text, in parts that fit the clipboard.',
@@ -56,16 +56,15 @@ export const backup = {
     editedLogs_one: '{{count}} log will lose its latest changes.',
     editedLogs_other: '{{count, number}} logs will lose their latest changes.',
     liveRecord: 'Your open bout or session will be discarded.',
-    unlinkedLogs_one:
-      '{{count}} log names gear, a template or an opponent that is not in the backup. It is restored without that link.',
+    unlinkedLogs_one: '{{count}} log will lose its links to missing gear, templates or opponents.',
     unlinkedLogs_other:
-      '{{count, number}} logs name gear, templates or opponents that are not in the backup. They are restored without those links.',
+      '{{count, number}} logs will lose their links to missing gear, templates or opponents.',
     mergedOpponents_one: '{{count}} opponent is merged with another of the same name.',
     mergedOpponents_other: '{{count, number}} opponents are merged with others of the same name.',
     confirm: 'Replace all data',
     replacing: 'Replacing…',
     done: 'Backup restored',
-    undoHint: 'You can undo this until you leave Settings',
+    undoHint: 'You can undo until you leave',
     undo: 'Undo',
     undone: 'Restore undone',
     undoneDetail: 'Everything is back as it was.',
