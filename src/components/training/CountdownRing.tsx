@@ -38,7 +38,13 @@ export function CountdownRing({ segment, isDimmed }: CountdownRingProps): ReactE
   }, [dashOffset, targetOffset]);
 
   return (
-    <Svg aria-hidden viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="0 0 100 100"
+      style={StyleSheet.absoluteFill}
+    >
       <Circle {...CIRCLE} stroke={colors.surfaceVariant} />
       <AnimatedCircle
         {...CIRCLE}

@@ -10,6 +10,7 @@ import {
   DEFAULT_SEGMENT_SECONDS,
   type SegmentDraft,
 } from '../../domain/training/templateDraft';
+import { parseTypedInteger } from '../../domain/typedInteger';
 import { formatClock } from '../../i18n/formatNumber';
 import { FormSheet, FormTextField } from '../ui';
 import { DurationField } from './DurationField';
@@ -38,6 +39,7 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
   });
   const { field, fieldState: countState } = useController({ control, name: 'roundCount' });
   const { ref: countInputRef, value: countText, onChange: setCountText } = field;
+  const roundCount = parseTypedInteger(countText) || 0;
   const validValues = schema.safeParse(useWatch({ control })).data;
 
   function createSegments(values: z.output<typeof schema>): SegmentDraft[] {
@@ -57,8 +59,7 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
   }
 
   function stepRoundCount(direction: 1 | -1): void {
-    const roundCount = (Number.parseInt(countText, 10) || 0) + direction;
-    setCountText(String(Math.min(maxRoundCount, Math.max(1, roundCount))));
+    setCountText(String(Math.min(maxRoundCount, Math.max(1, roundCount + direction))));
   }
 
   const submitForm = handleSubmit((values) => {
@@ -78,7 +79,7 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
       <SteppedField
         label={t('training.rounds.count')}
         error={countState.error && t('training.rounds.countError', { max: maxRoundCount })}
-        value={Number(countText)}
+        value={roundCount}
         range={{ min: 1, max: maxRoundCount }}
         onStep={stepRoundCount}
       >

@@ -25,30 +25,40 @@ export function SegmentMenu({
   onClose,
 }: SegmentMenuProps): ReactElement {
   const { t } = useTranslation();
-  const actions: (SheetAction | false)[] = [
+  const lastIndex = segmentCount - 1;
+
+  const actions: SheetAction[] = [
     { label: t('common.edit'), icon: 'create-outline', onPress: onEdit },
-    segmentCount < MAX_SEGMENT_COUNT && {
-      label: t('training.duplicate'),
-      icon: 'copy-outline',
-      onPress: onDuplicate,
-    },
-    index > 0 && {
-      label: t('training.segment.moveUp'),
-      icon: 'arrow-up',
-      onPress: () => onMove(index - 1),
-    },
-    index < segmentCount - 1 && {
-      label: t('training.segment.moveDown'),
-      icon: 'arrow-down',
-      onPress: () => onMove(index + 1),
-    },
-    { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: onDelete },
   ];
+  if (segmentCount < MAX_SEGMENT_COUNT) {
+    actions.push({ label: t('training.duplicate'), icon: 'copy-outline', onPress: onDuplicate });
+  }
+  const moves = [
+    { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1, isAvailable: index > 0 },
+    { name: 'moveDown', icon: 'arrow-down', toIndex: index + 1, isAvailable: index < lastIndex },
+    { name: 'moveToStart', icon: 'play-skip-back-outline', toIndex: 0, isAvailable: index > 1 },
+    {
+      name: 'moveToEnd',
+      icon: 'play-skip-forward-outline',
+      toIndex: lastIndex,
+      isAvailable: index < lastIndex - 1,
+    },
+  ] as const;
+  for (const { name, icon, toIndex } of moves.filter((move) => move.isAvailable)) {
+    actions.push({ label: t(`training.segment.${name}`), icon, onPress: () => onMove(toIndex) });
+  }
+  actions.push({
+    label: t('common.delete'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: onDelete,
+  });
+
   return (
     <ActionSheet
       title={title}
       message={t('training.session.position', { position: index + 1, total: segmentCount })}
-      actions={actions.filter((action) => action !== false)}
+      actions={actions}
       onClose={onClose}
     />
   );

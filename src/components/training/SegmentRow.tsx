@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import type { SegmentDraft } from '../../domain/training/templateDraft';
 import { formatClock } from '../../i18n/formatNumber';
 import { MIN_TOUCH_TARGET, radii, spacing, useTheme } from '../../theme';
-import { Badge, Divider, Icon, IconButton, Text, Touchable } from '../ui';
+import { Badge, Divider, Icon, IconButton, Text, Touchable, useIsCompactScreen } from '../ui';
 import { SEGMENT_KIND_STYLES } from './segmentKindStyles';
 
 export interface SegmentRowHandlers {
@@ -32,6 +32,7 @@ export const SegmentRow = memo(function SegmentRow({
 }: SegmentRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactScreen();
   const position = index + 1;
   const kindName = t(`training.kinds.${kind}`);
   const duration = formatClock(seconds);
@@ -71,10 +72,12 @@ export const SegmentRow = memo(function SegmentRow({
         <Text variant="bodyLarge" style={styles.label}>
           {label}
         </Text>
-        <Badge text={kindName} tint={SEGMENT_KIND_STYLES[kind].tint} />
-        <Text variant="figureSmall" align="right" style={styles.duration}>
-          {duration}
-        </Text>
+        <View style={isCompact ? styles.stackedValues : styles.values}>
+          <Badge text={kindName} tint={SEGMENT_KIND_STYLES[kind].tint} />
+          <Text variant="figureSmall" align="center" style={styles.duration}>
+            {duration}
+          </Text>
+        </View>
       </Touchable>
       <View style={styles.menuButton}>
         <IconButton
@@ -96,9 +99,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
   },
   label: { flex: 1 },
+  values: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedValues: { flexDirection: 'column-reverse', alignItems: 'center' },
   duration: { minWidth: 36 },
   menuButton: { justifyContent: 'center', paddingRight: 2 },
 });

@@ -3,7 +3,7 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sumSegmentSeconds } from '../../domain/training/template';
-import type { TemplateDraft } from '../../domain/training/templateDraft';
+import type { SegmentDraft, TemplateDraft } from '../../domain/training/templateDraft';
 import { formatClock } from '../../i18n/formatNumber';
 import { radii, spacing, useTheme } from '../../theme';
 import { FieldError, SectionHeader, Text } from '../ui';
@@ -21,10 +21,13 @@ function NoSegments({ hasError }: { hasError: boolean }): ReactElement {
     <View
       style={[styles.placeholder, { borderColor: hasError ? colors.error : colors.outlineStrong }]}
     >
-      <Text color="onSurfaceVariant" align="center">
-        {t('training.editor.noSegments')}
-      </Text>
-      {hasError && <FieldError message={t('training.editor.noSegmentsError')} />}
+      {hasError ? (
+        <FieldError message={t('training.editor.noSegmentsError')} />
+      ) : (
+        <Text color="onSurfaceVariant" align="center">
+          {t('training.editor.noSegments')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -46,17 +49,30 @@ export function SegmentsField({
   const { t } = useTranslation();
   const {
     fields: segments,
-    append,
     insert,
     move,
     remove,
     update,
   } = useFieldArray({ control, name: 'segments' });
   const [sheet, setSheet] = useState<{ name: 'menu' | 'edit'; index: number } | null>(null);
+  const [visibleIndex, setVisibleIndex] = useState(0);
   const openMenu = useCallback((index: number) => setSheet({ name: 'menu', index }), []);
   const openEditSheet = useCallback((index: number) => setSheet({ name: 'edit', index }), []);
   const closeSheet = (): void => setSheet(null);
   const selectedSegment = sheet && segments[sheet.index];
+
+  const moveSegment = useCallback(
+    (fromIndex: number, toIndex: number) => {
+      move(fromIndex, toIndex);
+      setVisibleIndex(toIndex);
+    },
+    [move],
+  );
+
+  function insertSegments(index: number, newSegments: SegmentDraft[]): void {
+    insert(index, newSegments);
+    setVisibleIndex(index);
+  }
 
   return (
     <>
@@ -72,13 +88,18 @@ export function SegmentsField({
           <SortableSegmentList
             segments={segments}
             scrollRef={scrollRef}
+            visibleIndex={visibleIndex}
+            onVisibleIndexChange={setVisibleIndex}
             onEdit={openEditSheet}
             onOpenMenu={openMenu}
-            onMove={move}
+            onMove={moveSegment}
           />
         </>
       )}
-      <AddSegmentButtons segments={segments} onAdd={append} />
+      <AddSegmentButtons
+        segments={segments}
+        onAdd={(newSegments) => insertSegments(segments.length, newSegments)}
+      />
       {segments.length === 0 && <DrillPicker onSelect={onSelectDrill} />}
       {selectedSegment && sheet.name === 'menu' && (
         <SegmentMenu
@@ -86,8 +107,8 @@ export function SegmentsField({
           index={sheet.index}
           segmentCount={segments.length}
           onEdit={() => openEditSheet(sheet.index)}
-          onDuplicate={() => insert(sheet.index + 1, selectedSegment)}
-          onMove={(toIndex) => move(sheet.index, toIndex)}
+          onDuplicate={() => insertSegments(sheet.index + 1, [selectedSegment])}
+          onMove={(toIndex) => moveSegment(sheet.index, toIndex)}
           onDelete={() => remove(sheet.index)}
           onClose={closeSheet}
         />

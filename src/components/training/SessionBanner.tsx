@@ -43,7 +43,7 @@ export function SessionBanner(): ReactElement | null {
     >
       <Icon name={STATE_ICONS[state]} size={36} color="onPrimary" />
       <View style={styles.texts}>
-        <Text variant="subheading" color="onPrimary" numberOfLines={1}>
+        <Text variant="subheading" color="onPrimary" numberOfLines={2}>
           {templateName}
         </Text>
         <Text variant="caption" color="onPrimary" numberOfLines={state === 'running' ? 1 : 2}>

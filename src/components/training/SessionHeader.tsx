@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   texts: { flex: 1 },
-  finishButton: { paddingHorizontal: spacing.xl, borderRadius: radii.pill },
+  finishButton: { borderRadius: radii.pill },
 });

@@ -21,15 +21,18 @@ import { formatClock } from '../../i18n/formatNumber';
 
 const VIBRATION_PULSE_COUNTS = { rest: 1, work: 2, end: 3 };
 
-/** These screens, or their sheets, can hold unsaved input. */
-const INPUT_ROUTE_NAMES = [
-  'TemplateEditor',
-  'LogEditor',
-  'ResultEntry',
-  'GearEditor',
-  'GearDetail',
+/** The screens that never hold unsaved input, in a form or in a sheet. */
+const INTERRUPTIBLE_ROUTE_NAMES = [
+  'SessionRun',
+  'Training',
+  'Log',
+  'Insights',
+  'Bag',
+  'LogDetail',
+  'DaySummary',
+  'Opponents',
   'OpponentDetail',
-  'Settings',
+  'GearLogs',
 ];
 
 /** Advances and checkpoints a running session, and plays its 3-2-1 ticks. */
@@ -85,7 +88,7 @@ export function SessionMonitor(): null {
   function canInterruptScreen(): boolean {
     const routeName = navigationContainer?.getCurrentRoute()?.name ?? '';
     if (routeName === 'Scorer') return liveRecords.getState().liveBout === null;
-    return !INPUT_ROUTE_NAMES.includes(routeName);
+    return INTERRUPTIBLE_ROUTE_NAMES.includes(routeName);
   }
 
   function handleEvent(event: SessionEvent, session: LiveSession): void {
@@ -98,8 +101,7 @@ export function SessionMonitor(): null {
         playSignal(kind);
         showToast(
           'info',
-          t('training.session.segmentToast', { label }),
-          joinDetails([t(`training.kinds.${kind}`), formatClock(seconds)]),
+          joinDetails([t('training.session.segmentToast', { label }), formatClock(seconds)]),
         );
         break;
       case 'expired':

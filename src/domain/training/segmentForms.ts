@@ -1,27 +1,18 @@
 import { z } from 'zod';
-import { createIntegerSchema } from '../fields';
-import { normalizeLine } from '../text';
+import { parseTypedInteger } from '../typedInteger';
 import { SEGMENT_SECONDS_RANGE, segmentSchema } from './template';
 
 const SECONDS_PER_MINUTE = 60;
 const STEP_SECONDS = { upToOneMinute: 5, aboveOneMinute: 15 };
-
-/** Digits of any width. Blank text outputs 0. */
-const integerTextSchema = z
-  .string()
-  .overwrite((text) => normalizeLine(text).normalize('NFKC'))
-  .regex(/^\d*$/)
-  .transform(Number);
 
 export interface DurationText {
   minutes: string;
   seconds: string;
 }
 
-/** Returns the total seconds, or NaN unless both parts are integers. `seconds` may exceed 59. */
+/** Returns the total seconds. A blank part counts as 0, and any other non-integer gives NaN. */
 export function parseDurationText({ minutes, seconds }: DurationText): number {
-  const parsePart = (text: string): number => integerTextSchema.safeParse(text).data ?? NaN;
-  return parsePart(minutes) * SECONDS_PER_MINUTE + parsePart(seconds);
+  return (parseTypedInteger(minutes) ?? 0) * SECONDS_PER_MINUTE + (parseTypedInteger(seconds) ?? 0);
 }
 
 export function toDurationText(totalSeconds: number): DurationText {
@@ -51,19 +42,14 @@ export const segmentFormSchema = segmentSchema
   .extend({ duration: durationTextSchema });
 
 const roundsFormSchema = z.object({
-  roundCount: integerTextSchema,
+  roundCount: z.string().transform(parseTypedInteger).pipe(z.int().min(1)),
   workLabel: segmentSchema.shape.label,
   workDuration: durationTextSchema,
   restDuration: durationTextSchema,
 });
 
-type RoundsFormSchema = z.ZodType<
-  z.output<typeof roundsFormSchema>,
-  z.input<typeof roundsFormSchema>
->;
-
-export function createRoundsFormSchema(maxRoundCount: number): RoundsFormSchema {
-  return roundsFormSchema.extend({
-    roundCount: integerTextSchema.pipe(createIntegerSchema({ min: 1, max: maxRoundCount })),
+export function createRoundsFormSchema(maxRoundCount: number): typeof roundsFormSchema {
+  return roundsFormSchema.refine(({ roundCount }) => roundCount <= maxRoundCount, {
+    path: ['roundCount'],
   });
 }

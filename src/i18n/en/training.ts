@@ -51,6 +51,8 @@ export const training = {
     reorder: 'Reorder {{label}}',
     moveUp: 'Move up',
     moveDown: 'Move down',
+    moveToStart: 'Move to start',
+    moveToEnd: 'Move to end',
     kind: 'Kind',
     label: 'Label',
     labelError: 'Enter a label of 1 to {{max}} characters',

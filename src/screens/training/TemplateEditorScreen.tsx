@@ -53,7 +53,8 @@ export function TemplateEditorScreen({
 
   function closeEditor(): void {
     disableGuard();
-    navigation.goBack();
+    // The user can leave during a slow write.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveDraft(draft: TemplateDraft): Promise<void> {
