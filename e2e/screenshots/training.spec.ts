@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { fillField, openPreview, pressButton, test } from '../support/preview';
-import { addSegment } from '../support/training';
+import { addRounds, addSegment } from '../support/training';
 
 const TOAST_DURATION_MS = 3_000;
 const LONGEST_NAME = 'Wednesday warm-up with Maxime and Marwan';
@@ -72,9 +72,7 @@ test('longest names and 200 segments', async ({ page }) => {
   await fillField(page, 'Name', LONGEST_NAME);
   await addSegment(page, LONGEST_LABEL, 3600);
   await addSegment(page, LONGEST_LABEL, 600);
-  await pressButton(page, 'Add rounds');
-  await fillField(page, 'Rounds', '99');
-  await pressButton(page, 'Add');
+  await addRounds(page, 99);
   await page.getByRole('textbox', { name: 'Name' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'template-longest');
   await pressButton(page, 'Save');

@@ -9,3 +9,9 @@ export async function addSegment(page: Page, label: string, seconds: number) {
   await fillField(page, 'Duration, seconds', String(seconds));
   await pressButton(page, 'Add');
 }
+
+export async function addRounds(page: Page, roundCount: number) {
+  await pressButton(page, 'Add rounds');
+  await fillField(page, 'Rounds', String(roundCount));
+  await pressButton(page, 'Add');
+}
