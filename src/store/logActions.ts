@@ -1,9 +1,9 @@
 import { toTimestamp } from '../domain/fields';
 import type { LogDraft } from '../domain/log/draft';
 import type { Log } from '../domain/log/log';
-import { upsertSortedLog } from '../domain/log/order';
+import { insertSortedLog, removeSortedLog } from '../domain/log/order';
 import { createOpponent, findOpponentByName } from '../domain/opponent/opponent';
-import { findById, removeById } from '../domain/records';
+import { findById } from '../domain/records';
 import { normalizeLine } from '../domain/text';
 import type { SlotWriter } from '../services/repository/SlotWriter';
 import { runAction, type ActionContext } from './actionContext';
@@ -47,17 +47,21 @@ export function createLogActions(context: ActionContext): LogActions {
       runAction(context, async (writer) => {
         const { logs } = logbook.getState();
         const updatedAt = toTimestamp(context.clock.getTimeMs());
-        const createdAt = writer.logs.findRecord(draft.log.id)?.createdAt ?? updatedAt;
+        const storedLog = writer.logs.findRecord(draft.log.id);
+        const createdAt = storedLog?.createdAt ?? updatedAt;
         const log = { ...(await resolveReferences(writer, draft)), createdAt, updatedAt };
         await writer.logs.saveRecord(log);
-        logbook.setState({ logs: upsertSortedLog(logs, log) });
+        const otherLogs = storedLog ? removeSortedLog(logs, storedLog) : logs;
+        logbook.setState({ logs: insertSortedLog(otherLogs, log) });
         clearLoggedLiveRecords(context, [log]);
       }),
 
     deleteLog: (logId) =>
       runAction(context, async (writer) => {
+        const storedLog = writer.logs.findRecord(logId);
+        if (!storedLog) return;
         await writer.logs.deleteRecord(logId);
-        logbook.setState(({ logs }) => ({ logs: removeById(logs, logId) }));
+        logbook.setState(({ logs }) => ({ logs: removeSortedLog(logs, storedLog) }));
       }),
   };
 }

@@ -1,17 +1,11 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
+import { getLogsInInterval } from './interval';
 import type { BoutLog, Log } from './log';
 
 /** Returns the logs of the local day that contains `timeMs`. `logs` is sorted newest first. */
 export function getLogsOfDay(logs: readonly Log[], timeMs: number): Log[] {
-  const dayStart = startOfDay(timeMs).toISOString();
-  const dayEnd = endOfDay(timeMs).toISOString();
-  const dayLogs: Log[] = [];
-  for (const log of logs) {
-    if (log.startedAt < dayStart) break;
-    if (log.startedAt <= dayEnd) dayLogs.push(log);
-  }
-  return dayLogs;
+  return getLogsInInterval(logs, startOfDay(timeMs), endOfDay(timeMs));
 }
 
 /** Copies the location and gear of that day's last log with the same weapon, if there is one. */

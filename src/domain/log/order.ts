@@ -1,4 +1,3 @@
-import { removeById } from '../records';
 import type { Log } from './log';
 
 /** A total order, so that logs with equal start times keep their positions across launches. */
@@ -13,10 +12,25 @@ export function sortLogs(logs: readonly Log[]): Log[] {
   return logs.slice().sort(compareNewestFirst);
 }
 
-/** Inserts or replaces `log` without sorting `sortedLogs` again. */
-export function upsertSortedLog(sortedLogs: readonly Log[], log: Log): Log[] {
-  const logs = removeById(sortedLogs, log.id);
-  const olderLogIndex = logs.findIndex((other) => compareNewestFirst(log, other) < 0);
-  logs.splice(olderLogIndex === -1 ? logs.length : olderLogIndex, 0, log);
-  return logs;
+/** Binary search for the index at which `log` is, or belongs, in `sortedLogs`. */
+function findSortedIndex(sortedLogs: readonly Log[], log: Log): number {
+  let lowIndex = 0;
+  let highIndex = sortedLogs.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (compareNewestFirst(sortedLogs[middleIndex] as Log, log) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+export function insertSortedLog(sortedLogs: readonly Log[], log: Log): Log[] {
+  const index = findSortedIndex(sortedLogs, log);
+  return sortedLogs.slice(0, index).concat(log, sortedLogs.slice(index));
+}
+
+/** `storedLog` must be an element of `sortedLogs`. */
+export function removeSortedLog(sortedLogs: readonly Log[], storedLog: Log): Log[] {
+  const index = findSortedIndex(sortedLogs, storedLog);
+  return sortedLogs.slice(0, index).concat(sortedLogs.slice(index + 1));
 }
