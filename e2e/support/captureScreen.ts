@@ -14,7 +14,10 @@ function enlargeText() {
     return { element, fontFamily, fontSize, lineHeight };
   });
   const rules = computedStyles
-    .filter(({ fontFamily }) => fontFamily.includes('Barlow'))
+    .filter(
+      ({ element, fontFamily }) =>
+        fontFamily.includes('Barlow') && !element.closest('[role=timer]'),
+    )
     .map(({ element, fontFamily, fontSize, lineHeight }, index) => {
       const scale = fontFamily.includes('Condensed') || element.closest('[role=tab]') ? 1.2 : 1.5;
       element.dataset.scaledText = String(index);

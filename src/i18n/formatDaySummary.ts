@@ -5,7 +5,8 @@ import { findById } from '../domain/records';
 import type { BoutGroup, DaySummary } from '../domain/results/daySummary';
 import { formatFullDate } from './formatDate';
 import { joinDetails } from './formatList';
-import { formatCount, formatMinutes, formatScore, formatSigned } from './formatNumber';
+import { formatBoutScore } from './formatLog';
+import { formatCount, formatMinutes, formatSigned } from './formatNumber';
 import { i18n } from './index';
 
 /** "Épée pool" or "Épée bouts" */
@@ -30,10 +31,6 @@ export function formatGroupFigures({
 
 export function formatOpponentName(bout: BoutLog, opponents: readonly Opponent[]): string {
   return findById(opponents, bout.opponentId)?.name ?? i18n.t('results.summary.noOpponent');
-}
-
-export function formatBoutScore({ myScore, oppScore }: BoutLog): string {
-  return myScore === null || oppScore === null ? '' : formatScore(myScore, oppScore);
 }
 
 function formatGroup(group: BoutGroup, opponents: readonly Opponent[]): string {

@@ -20,6 +20,10 @@ export function buildBoutLog(overrides: Partial<BoutLog> = {}): BoutLog {
   return { ...log, myScore: 5, oppScore: 3, ...overrides };
 }
 
+export function buildBoutLogs(logCount: number, overrides: Partial<BoutLog> = {}): BoutLog[] {
+  return Array.from({ length: logCount }, () => buildBoutLog(overrides));
+}
+
 export function buildTrainingLog(overrides: Partial<TrainingLog> = {}): TrainingLog {
   const startedAtMs = Date.parse(TIMESTAMP);
   const log = createTrainingLog({

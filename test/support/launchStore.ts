@@ -3,8 +3,8 @@ import { FakeStorage } from '../fakes/FakeStorage';
 import { createFakeServices } from '../fakes/services';
 
 /** Launches the real stores and repository on `storage`, without React. */
-export async function launchStore(storage = new FakeStorage()) {
-  const services = createFakeServices(storage);
+export async function launchStore(storage = new FakeStorage(), serviceOverrides = {}) {
+  const services = { ...createFakeServices(storage), ...serviceOverrides };
   const onWriteError = jest.fn();
   const result = await loadAppStore(services, onWriteError);
   if (result.status !== 'loaded')

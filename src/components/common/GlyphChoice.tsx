@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 10,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1.5,
     borderRadius: radii.card,
     boxShadow: shadows.card,

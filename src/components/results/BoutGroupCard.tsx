@@ -7,12 +7,12 @@ import { getBoutResult } from '../../domain/log/result';
 import type { BoutGroup } from '../../domain/results/daySummary';
 import { useLogbook } from '../../hooks/useAppStore';
 import {
-  formatBoutScore,
   formatGroupFigures,
   formatGroupTitle,
   formatOpponentName,
   GROUP_FIGURE_NAMES,
 } from '../../i18n/formatDaySummary';
+import { formatBoutScore } from '../../i18n/formatLog';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { getDifferentialColor } from '../common/resultColors';
 import { ResultTile } from '../common/ResultTile';

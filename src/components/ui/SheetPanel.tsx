@@ -111,6 +111,11 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
   header: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: radii.pill },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 });

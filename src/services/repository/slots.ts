@@ -52,7 +52,13 @@ export async function activateSlot(
 ): Promise<SlotWriter> {
   await clearSlot(storage, slot);
   const writer = new SlotWriter(storage, slot);
-  await writer.initializeLogbook(logbook);
+  try {
+    await writer.initializeLogbook(logbook);
+  } catch (error) {
+    // A partly filled slot can occupy all the space that later saves need.
+    await clearSlot(storage, slot);
+    throw error;
+  }
   await writeValue(storage, SCHEMA_VERSION_KEY, { version: FORMAT_VERSION, slot });
   return writer;
 }
