@@ -69,7 +69,7 @@ describe('head-to-head table', () => {
     expect(getButtonLabels(/Épée/)).toEqual([
       'Today · Victory · 5–3 · Épée',
       'Yesterday · Victory · 5–3 · Épée',
-      'Sat 12 December 2026 · Defeat · 4–5 · Épée',
+      '12 Dec 2026 · Defeat · 4–5 · Épée',
     ]);
   });
 
@@ -167,7 +167,7 @@ describe('opponent deletion', () => {
 
     await pressButton('Delete opponent');
 
-    expect(screen.getByText(/3 bouts against Moreau, so they cannot be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText(/You have logged 3 bouts against Moreau/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete opponent' })).not.toBeOnTheScreen();
   });
 

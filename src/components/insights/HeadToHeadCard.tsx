@@ -19,7 +19,7 @@ import { EmptyCard } from './EmptyCard';
 const MAX_ROW_COUNT = 5;
 const CHEVRON_SIZE = 16;
 const COLUMNS = ['bouts', 'wins', 'losses', 'differential'] as const;
-const COLUMN_WIDTHS = { bouts: 28, wins: 34, losses: 34, differential: 48 };
+const MIN_COLUMN_WIDTHS = { bouts: '8%', wins: '14%', losses: '14%', differential: '19%' } as const;
 
 interface CellProps {
   column: (typeof COLUMNS)[number];
@@ -35,7 +35,7 @@ function Cell({ column, text, variant = 'bodyStrong', color }: CellProps): React
       color={color}
       align="right"
       maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      style={[styles.cell, { minWidth: COLUMN_WIDTHS[column] }]}
+      style={[styles.cell, { minWidth: MIN_COLUMN_WIDTHS[column] }]}
     >
       {text}
     </Text>
@@ -64,6 +64,7 @@ function TableHeader(): ReactElement {
           color="onSurfaceVariant"
         />
       ))}
+      <View style={styles.chevronColumn} />
     </View>
   );
 }
@@ -88,7 +89,7 @@ function TableRow({ headToHead }: { headToHead: HeadToHead }): ReactElement {
         text={formatSigned(totals.differential)}
         color={getDifferentialColor(totals.differential)}
       />
-      <View style={styles.chevron}>
+      <View style={styles.chevronColumn}>
         <Icon name="chevron-forward" size={CHEVRON_SIZE} color="onSurfaceVariant" />
       </View>
     </Touchable>
@@ -138,7 +139,7 @@ const styles = StyleSheet.create({
   // The link and the rows are full-size touch targets, which supply the vertical spacing.
   card: { gap: 0, paddingVertical: spacing.xs },
   link: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingLeft: spacing.sm },
-  header: { flexDirection: 'row', paddingRight: CHEVRON_SIZE, paddingBottom: spacing.sm },
+  header: { flexDirection: 'row', paddingBottom: spacing.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -147,5 +148,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   cell: { paddingLeft: spacing.xs },
-  chevron: { marginLeft: spacing.xs, marginRight: -spacing.xs },
+  chevronColumn: { width: CHEVRON_SIZE, marginLeft: spacing.xs, marginRight: -spacing.xs },
 });

@@ -9,7 +9,8 @@ import { RATING_COLORS } from './ratingColors';
 
 export const AXIS_WIDTH = 16;
 const AXIS_VALUES = [5, 4, 3, 2, 1];
-const AXIS_STEP_HEIGHT = 24;
+/** Fits an axis label at the maximum text scale. */
+const AXIS_STEP_HEIGHT = 26;
 const POINT_RADIUS = 4;
 const LINE_WIDTH = 2;
 

@@ -24,7 +24,7 @@ export function DeleteOpponentSheet({
 
   async function confirmDeletion(): Promise<void> {
     if (!(await deleteOpponent(id))) return;
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast('success', t('opponents.deletion.done'));
   }
 

@@ -52,7 +52,7 @@ export function MergeSheet({ source, target, onMerged, onClose }: MergeSheetProp
       ) : (
         <Text color="onSurfaceVariant">{t('opponents.merge.consequence')}</Text>
       )}
-      {hasHandConflict && (
+      {hasHandConflict && !isNoteTooLong && (
         <Field label={t('opponents.merge.handConflict')}>
           <SegmentedControl
             label={t('opponents.editor.hand')}

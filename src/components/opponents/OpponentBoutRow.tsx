@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoutLog } from '../../domain/log/log';
 import { getBoutResult } from '../../domain/log/result';
-import { formatDay } from '../../i18n/formatDate';
+import { formatShortDay } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatList';
 import { formatBoutOutcome, formatBoutScore } from '../../i18n/formatLog';
 import { Glyph } from '../common/Glyph';
@@ -22,7 +22,7 @@ export const OpponentBoutRow = memo(function OpponentBoutRow({
 }: OpponentBoutRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const day = formatDay(bout.startedAt, todayMs);
+  const day = formatShortDay(bout.startedAt, todayMs);
   const result = getBoutResult(bout);
   const score = formatBoutScore(bout);
   const outcome = formatBoutOutcome(bout);

@@ -14,6 +14,9 @@ import { getDifferentialColor } from '../common/resultColors';
 import { Card, Divider, Statistic, Text } from '../ui';
 import { Avatar } from './Avatar';
 
+/** A longer name uses the smaller text variant. */
+const MAX_HEADING_LENGTH = 24;
+
 interface OpponentOverviewProps {
   opponent: Opponent;
   /** Sorted newest first. */
@@ -24,6 +27,7 @@ export function OpponentOverview({ opponent, bouts }: OpponentOverviewProps): Re
   const { t } = useTranslation();
   const headToHead = summarizeBouts(opponent, bouts);
   const { totals } = headToHead;
+  const nameVariant = opponent.name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading';
   const hasResults = totals.boutCount > 0;
   return (
     <Card>
@@ -31,7 +35,7 @@ export function OpponentOverview({ opponent, bouts }: OpponentOverviewProps): Re
         <Avatar name={opponent.name} isLarge />
         <View style={styles.nameAndResults}>
           <View style={styles.texts}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant={nameVariant}>
               {opponent.name}
             </Text>
             <Text variant="caption" color="onSurfaceVariant">

@@ -8,17 +8,18 @@ export type Situation = (typeof SITUATIONS)[number];
 /** `all` holds every bout with a usable touch sequence. Each list keeps the order of the logs. */
 export type SituationIndex = Record<Situation | 'all', BoutLog[]>;
 
+/** Keeps the score in local variables, because `buildTimeline` allocates two objects per touch. */
 function addBoutToIndex(index: SituationIndex, bout: BoutLog): void {
   let myScore = 0;
   let oppScore = 0;
   let wasLevelBeforeLastTouch = false;
   let hasTrailed = false;
-  bout.touches.forEach((touch) => {
+  for (const { side } of bout.touches) {
     wasLevelBeforeLastTouch = myScore === oppScore;
-    if (touch.side !== 'opp') myScore += 1;
-    if (touch.side !== 'me') oppScore += 1;
+    if (side !== 'opp') myScore += 1;
+    if (side !== 'me') oppScore += 1;
     if (oppScore - myScore >= COMEBACK_DEFICIT) hasTrailed = true;
-  });
+  }
   if (myScore !== bout.myScore || oppScore !== bout.oppScore) return;
 
   const firstSide = bout.touches[0]?.side;
@@ -41,9 +42,9 @@ export function buildSituationIndex(logs: readonly Log[]): SituationIndex {
     decidingTouch: [],
     trailed: [],
   };
-  logs.forEach((log) => {
-    if (log.kind !== 'bout' || log.touches.length === 0 || log.winReason === 'withdrawal') return;
+  for (const log of logs) {
+    if (log.kind !== 'bout' || log.touches.length === 0 || log.winReason === 'withdrawal') continue;
     addBoutToIndex(index, log);
-  });
+  }
   return index;
 }

@@ -17,11 +17,11 @@ const GROUP_BY_STAGE: Record<Stage, StageGroup | null> = {
 /** Bouts with the stage `other` or no stage are in neither group. */
 export function splitByStageGroup(logs: readonly Log[]): Record<StageGroup, WinRecord> {
   const boutsByGroup: Record<StageGroup, BoutLog[]> = { practice: [], competition: [] };
-  logs.forEach((log) => {
-    if (log.kind !== 'bout' || log.stage === null) return;
+  for (const log of logs) {
+    if (log.kind !== 'bout' || log.stage === null) continue;
     const group = GROUP_BY_STAGE[log.stage];
     if (group) boutsByGroup[group].push(log);
-  });
+  }
   return {
     practice: calculateBoutTotals(boutsByGroup.practice),
     competition: calculateBoutTotals(boutsByGroup.competition),

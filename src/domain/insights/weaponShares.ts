@@ -13,7 +13,7 @@ export interface WeaponShare {
  */
 export function calculateWeaponShares(logs: readonly Log[]): WeaponShare[] {
   const logCounts: Record<Weapon, number> = { foil: 0, epee: 0, sabre: 0 };
-  logs.forEach((log) => (logCounts[log.weapon] += 1));
+  for (const log of logs) logCounts[log.weapon] += 1;
 
   const shares = WEAPONS.filter((weapon) => logCounts[weapon] > 0).map((weapon) => ({
     weapon,

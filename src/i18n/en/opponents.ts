@@ -43,10 +43,12 @@ export const opponents = {
   },
   merge: {
     title: 'Merge with {{name}}?',
-    message_zero: 'That name is already in your list. {{source}} will be merged into it.',
-    message_one: 'That name is already in your list. Your bout against {{source}} will move to it.',
+    message_zero:
+      'You already have an opponent with that name. Merging removes {{source}} from your list.',
+    message_one:
+      'You already have an opponent with that name. Merging adds your bout against {{source}} to their record.',
     message_other:
-      'That name is already in your list. Your {{count, number}} bouts against {{source}} will move to it.',
+      'You already have an opponent with that name. Merging adds your {{count, number}} bouts against {{source}} to their record.',
     consequence: 'Scouting notes from both are kept. A merge cannot be undone.',
     handConflict: 'Their weapon hands differ. Which one is correct?',
     noteTooLong: 'The scouting notes are too long to combine',
@@ -60,9 +62,9 @@ export const opponents = {
     title: 'Delete {{name}}?',
     message: 'Their name, weapon hand and scouting note will be removed. This cannot be undone.',
     done: 'Opponent deleted',
-    blockedTitle: 'This opponent has bouts',
+    blockedTitle: 'An opponent with bouts cannot be deleted',
     blockedMessage:
-      'You have logged {{bouts}} against {{name}}, so they cannot be deleted. You can rename them, or merge them with another opponent by entering that name.',
+      'You have logged {{bouts}} against {{name}}. You can change the name instead. Entering another opponent’s name merges the two.',
     rename: 'Rename instead',
   },
 } as const;

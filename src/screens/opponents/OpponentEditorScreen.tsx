@@ -41,6 +41,8 @@ export function OpponentEditorScreen({
   if (!storedOpponent) return <MissingOpponent />;
 
   function returnToDetail(savedOpponentId: string): void {
+    // The user can leave during a slow write.
+    if (!navigation.isFocused()) return;
     disableGuard();
     navigation.popTo('OpponentDetail', { opponentId: savedOpponentId });
   }

@@ -1,5 +1,5 @@
 /** @timezone Pacific/Auckland */
-import { describeCalendarWindows } from './calendarSuite';
+import { describeCalendarWindows } from '../../../../test/support/insightsCalendar';
 
 describeCalendarWindows([
   { saturday: '2026-09-26', sunday: '2026-09-27', monday: '2026-09-28', sundayHourCount: 23 },

@@ -1,5 +1,5 @@
 /** @timezone America/Los_Angeles */
-import { describeCalendarWindows } from './calendarSuite';
+import { describeCalendarWindows } from '../../../../test/support/insightsCalendar';
 
 describeCalendarWindows([
   { saturday: '2026-03-07', sunday: '2026-03-08', monday: '2026-03-09', sundayHourCount: 23 },

@@ -1,5 +1,5 @@
 /** @timezone Europe/Paris */
-import { describeCalendarWindows } from './calendarSuite';
+import { describeCalendarWindows } from '../../../../test/support/insightsCalendar';
 
 describeCalendarWindows([
   { saturday: '2026-03-28', sunday: '2026-03-29', monday: '2026-03-30', sundayHourCount: 23 },

@@ -1,11 +1,11 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
-import { toUtcTimestamp } from '../../../../test/builders/insights';
-import { buildTrainingLog } from '../../../../test/builders/records';
-import type { Log, TrainingLog } from '../../log/log';
-import { sortLogs } from '../../log/order';
-import { calculateRecentActivity } from '../activity';
-import { applyInsightsFilter, EMPTY_INSIGHTS_FILTER } from '../filter';
-import { calculateRatingTrend } from '../ratingTrend';
+import { calculateRecentActivity } from '../../src/domain/insights/activity';
+import { applyInsightsFilter, EMPTY_INSIGHTS_FILTER } from '../../src/domain/insights/filter';
+import { calculateRatingTrend } from '../../src/domain/insights/ratingTrend';
+import type { Log, TrainingLog } from '../../src/domain/log/log';
+import { sortLogs } from '../../src/domain/log/order';
+import { toUtcTimestamp } from '../builders/insights';
+import { buildTrainingLog } from '../builders/records';
 
 const SUNDAY = 0;
 const MONDAY = 1;
