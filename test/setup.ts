@@ -4,6 +4,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('react-native-sortables', () => jest.requireActual('./fakes/sortables'));
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 // FlashList measures its native views synchronously, and the test renderer has no layout.
