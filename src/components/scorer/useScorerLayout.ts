@@ -1,5 +1,7 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { COMPACT_SCREEN_HEIGHT } from '../../theme';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Below this safe-area height, the regular layout leaves too little room for the score. */
+const MIN_REGULAR_HEIGHT = 690;
 
 interface ScorerLayout {
   isCompact: boolean;
@@ -33,5 +35,7 @@ const COMPACT_LAYOUT: ScorerLayout = {
 
 /** Returns the fixed sizes of an open bout. The score panels take the remaining height. */
 export function useScorerLayout(): ScorerLayout {
-  return useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const insets = useSafeAreaInsets();
+  const safeAreaHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
+  return safeAreaHeight < MIN_REGULAR_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 }
