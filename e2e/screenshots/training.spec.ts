@@ -50,8 +50,9 @@ test('session run', async ({ page }) => {
   await captureScreen(page, 'session-ready');
   await pressButton(page, 'Start');
   await pressButton(page, 'Skip');
+  await waitForToastToHide(page);
   await captureScreen(page, 'session-rest');
-  await page.getByText('Now: Advance, lunge').waitFor({ timeout: 60_000 });
+  await page.getByRole('heading', { name: 'Advance, lunge' }).waitFor({ timeout: 60_000 });
   await waitForToastToHide(page);
   await captureScreen(page, 'session-running');
   await pressButton(page, 'Pause');
@@ -64,6 +65,24 @@ test('session run', async ({ page }) => {
   await pressButton(page, 'Finish');
   await pressButton(page, 'Cancel');
   await captureScreen(page, 'session-result');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'session-discard');
+});
+
+test('completed session', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'New template');
+  await fillField(page, 'Name', 'Quick lunges');
+  await addSegment(page, 'Lunges', 5);
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Quick lunges/);
+  await pressButton(page, 'Start');
+  await page.getByText('New training log').waitFor();
+  await captureScreen(page, 'session-log-editor');
+  await pressButton(page, 'Cancel');
+  await captureScreen(page, 'session-complete');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'training-unlogged');
 });
 
 test('longest names and 200 segments', async ({ page }) => {

@@ -36,10 +36,10 @@ export function SegmentMenu({
   const moves = [
     { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1, isAvailable: index > 0 },
     { name: 'moveDown', icon: 'arrow-down', toIndex: index + 1, isAvailable: index < lastIndex },
-    { name: 'moveToStart', icon: 'play-skip-back-outline', toIndex: 0, isAvailable: index > 1 },
+    { name: 'moveToStart', icon: 'arrow-up-circle-outline', toIndex: 0, isAvailable: index > 1 },
     {
       name: 'moveToEnd',
-      icon: 'play-skip-forward-outline',
+      icon: 'arrow-down-circle-outline',
       toIndex: lastIndex,
       isAvailable: index < lastIndex - 1,
     },

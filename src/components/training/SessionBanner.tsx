@@ -34,10 +34,15 @@ export function SessionBanner(): ReactElement | null {
   const status = useSessionStatus();
   if (!status) return null;
   const { state, templateName, segments, segmentIndex } = status;
+  const stateText = t(`training.banner.states.${state}`, {
+    position: segmentIndex + 1,
+    total: segments.length,
+  });
 
   return (
     <Touchable
       label={t('training.banner.label', { name: templateName })}
+      accessibilityHint={stateText}
       onPress={() => navigation.navigate('SessionRun')}
       style={[styles.banner, { backgroundColor: colors.primary }]}
     >
@@ -47,10 +52,11 @@ export function SessionBanner(): ReactElement | null {
           {templateName}
         </Text>
         <Text variant="caption" color="onPrimary" numberOfLines={state === 'running' ? 1 : 2}>
-          {state === 'running' && <SegmentCountdown segment={getCurrentSegment(status)} />}
-          {state === 'paused' &&
-            t('training.banner.paused', { position: segmentIndex + 1, total: segments.length })}
-          {state === 'ended' && t('training.banner.ended')}
+          {state === 'running' ? (
+            <SegmentCountdown segment={getCurrentSegment(status)} />
+          ) : (
+            stateText
+          )}
         </Text>
       </View>
       <Text variant="bodyStrong" color="onPrimary">

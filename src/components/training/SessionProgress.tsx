@@ -53,7 +53,7 @@ export function SessionProgress({
 
 const styles = StyleSheet.create({
   // As tall as the segment toast, which then covers this block instead of the label below it.
-  progress: { gap: spacing.sm, minHeight: 60, paddingTop: spacing.md },
+  progress: { gap: spacing.xs, minHeight: 60, paddingTop: spacing.sm },
   times: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   time: { flexDirection: 'row', flexShrink: 1, alignItems: 'baseline', gap: spacing.sm },
   label: { flexShrink: 1 },

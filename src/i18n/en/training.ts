@@ -192,8 +192,11 @@ export const training = {
   },
   banner: {
     label: 'Return to {{name}}',
-    paused: 'Paused · segment {{position}} of {{total}}',
-    ended: 'Finished · not logged yet',
+    states: {
+      running: 'Running · segment {{position}} of {{total}}',
+      paused: 'Paused · segment {{position}} of {{total}}',
+      ended: 'Finished · not logged yet',
+    },
     actions: { running: 'Open', paused: 'Resume', ended: 'Review' },
   },
   conflict: {
