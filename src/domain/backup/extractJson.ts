@@ -1,10 +1,13 @@
 import { BackupError } from './BackupError';
+import type { ProgressCallback } from './progress';
 import { getRepairCandidates, splitLines } from './textRepair';
 
 /** An opening brace, then a straight or curly quote. `>` is a mail's quote prefix. */
 const OBJECT_START = /\{[\s>]*["\u201C-\u201E]/;
 
 const CHARACTERS_AFTER_STRING = ',:]} \t\r\n';
+
+const SCAN_CHUNK_LENGTH = 200_000;
 
 export function containsJsonObject(text: string): boolean {
   return OBJECT_START.test(text);
@@ -18,11 +21,15 @@ function tryParseJson(json: string): unknown {
   }
 }
 
-/** Returns the length of the object at the start of `text`, or the reason that it has no end. */
-function measureObject(text: string): number | 'truncated' | 'malformed' {
+/** Resolves to the length of the object at the start of `text`, or to why it has no end. */
+async function measureObject(
+  text: string,
+  onProgress: ProgressCallback,
+): Promise<number | 'truncated' | 'malformed'> {
   let depth = 0;
   let isInString = false;
   for (let index = 0; index < text.length; index += 1) {
+    if (index % SCAN_CHUNK_LENGTH === 0) await onProgress(index / text.length);
     const character = text[index];
     if (character === '"') {
       // Any other character after a string means that a quote is missing or extra.
@@ -42,9 +49,9 @@ function measureObject(text: string): number | 'truncated' | 'malformed' {
   return 'truncated';
 }
 
-/** Parses the object at the start of `text`. Returns undefined if that is not valid JSON. */
-function parseLeadingObject(text: string): unknown {
-  const objectLength = measureObject(text);
+/** Parses the object at the start of `text`. Resolves to undefined if that is not valid JSON. */
+async function parseLeadingObject(text: string, onProgress: ProgressCallback): Promise<unknown> {
+  const objectLength = await measureObject(text, onProgress);
   if (typeof objectLength !== 'number') return undefined;
   if (text.includes('"schemaVersion"', objectLength)) {
     throw new BackupError({ code: 'multipleBackups' });
@@ -52,8 +59,8 @@ function parseLeadingObject(text: string): unknown {
   return tryParseJson(text.slice(0, objectLength));
 }
 
-/** Parses the JSON object in `text`, ignoring any text around it. */
-export function extractJson(text: string): unknown {
+/** Parses the JSON object in `text`, ignoring any text around it. Only altered text is scanned. */
+export async function extractJson(text: string, onProgress: ProgressCallback): Promise<unknown> {
   const startIndex = text.search(OBJECT_START);
   if (startIndex === -1) throw new BackupError({ code: 'notBackup' });
 
@@ -63,13 +70,15 @@ export function extractJson(text: string): unknown {
   if (value !== undefined) return value;
 
   for (const candidate of getRepairCandidates(json)) {
-    const repairedValue = tryParseJson(candidate) ?? parseLeadingObject(candidate);
+    const repairedValue =
+      tryParseJson(candidate) ?? (await parseLeadingObject(candidate, onProgress));
     if (repairedValue !== undefined) return repairedValue;
   }
 
   if (tryParseJson(splitLines(json).join('')) !== undefined) {
     throw new BackupError({ code: 'ambiguousLineBreaks' });
   }
-  const isTruncated = measureObject(splitLines(text.slice(startIndex)).join('')) === 'truncated';
+  const singleLineText = splitLines(text.slice(startIndex)).join('');
+  const isTruncated = (await measureObject(singleLineText, onProgress)) === 'truncated';
   throw new BackupError({ code: isTruncated ? 'truncated' : 'malformed' });
 }

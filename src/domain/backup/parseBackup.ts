@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { logSchema } from '../log/log';
 import { sortLogs } from '../log/order';
-import type { Logbook } from '../logbook';
+import type { CollectionName, Logbook } from '../logbook';
 import { opponentSchema } from '../opponent/opponent';
+import type { Identified } from '../records';
 import { BackupError } from './BackupError';
 import { extractJson } from './extractJson';
 import {
@@ -50,33 +51,28 @@ export async function parseBackup(
   text: string,
   onProgress: ProgressCallback = ignoreProgress,
 ): Promise<Backup> {
-  // Parsing the JSON is one step that cannot yield.
+  const progress = {
+    json: scaleProgress(onProgress, 0, 0.1),
+    templates: scaleProgress(onProgress, 0.1, 0.12),
+    logs: scaleProgress(onProgress, 0.12, 0.95),
+    opponents: scaleProgress(onProgress, 0.95, 0.98),
+    gear: scaleProgress(onProgress, 0.98, 1),
+  };
+  // Lets the caller render before `JSON.parse`, which cannot yield.
   await onProgress(0);
-  const envelope = validateEnvelope(extractJson(text));
-  const templates = await validateRecords(
-    envelope,
-    'templates',
-    backupTemplateSchema,
-    scaleProgress(onProgress, 0, 0.05),
-  );
-  const backupLogs = await validateRecords(
-    envelope,
-    'logs',
-    logSchema,
-    scaleProgress(onProgress, 0.05, 0.9),
-  );
-  const backupOpponents = await validateRecords(
-    envelope,
-    'opponents',
-    opponentSchema,
-    scaleProgress(onProgress, 0.9, 0.95),
-  );
-  const gear = await validateRecords(
-    envelope,
-    'gear',
-    backupGearItemSchema,
-    scaleProgress(onProgress, 0.95, 1),
-  );
+  const envelope = validateEnvelope(await extractJson(text, progress.json));
+
+  function validateCollection<T extends Identified>(
+    name: CollectionName,
+    schema: z.ZodType<T>,
+  ): Promise<T[]> {
+    return validateRecords(envelope, name, schema, progress[name]);
+  }
+
+  const templates = await validateCollection('templates', backupTemplateSchema);
+  const backupLogs = await validateCollection('logs', logSchema);
+  const backupOpponents = await validateCollection('opponents', opponentSchema);
+  const gear = await validateCollection('gear', backupGearItemSchema);
 
   const { opponents, logs: mergedLogs } = mergeMatchingOpponents(backupOpponents, backupLogs);
   const { logs, unlinkedLogCount } = dropDanglingReferences({

@@ -1,13 +1,12 @@
 const MAIL_QUOTE_PREFIXES = /^(?:> ?)+/gm;
 const CURLY_QUOTES = /[\u201C-\u201E]/g;
-const LINE_BREAK = /\r\n|[\r\n]/;
 
 /** The fields that hold the user's text. One-line JSON has spaces nowhere else. */
 const USER_TEXT_FIELDS =
   /"(?:name|label|location|focus|notes?|scoutingNote)":"[^"\\]*(?:\\.[^"\\]*)*"|"tags":\[[^[\]]*\]/g;
 
 export function splitLines(text: string): string[] {
-  return text.split(LINE_BREAK);
+  return text.replaceAll('\r\n', '\n').split('\n');
 }
 
 /** Joins lines that were broken at spaces. Returns null if a break is outside the user's text. */
@@ -27,6 +26,7 @@ function undoColumnWrap(lines: readonly string[]): string | null {
 /** Returns `json` unchanged unless there is exactly one way to undo its line wrapping. */
 function unwrapLines(json: string): string {
   const lines = splitLines(json);
+  if (lines.length === 1) return json;
   const wordResult = undoWordWrap(lines);
   const columnResult = undoColumnWrap(lines);
   const isAmbiguous = wordResult !== null && columnResult !== null && wordResult !== columnResult;
