@@ -12,8 +12,6 @@ import { advanceTime, renderApp, restartApp, setAppState } from '../support/rend
 import { createRenderTracker } from '../support/renderTracker';
 import { selectTemplateAction, startLadderSession } from '../support/training';
 
-jest.mock('react-native-sortables', () => jest.requireActual('../fakes/sortables'));
-
 function expectSegment(label: string, remainingTime: string) {
   expect(screen.getByRole('heading', { name: label })).toBeOnTheScreen();
   expect(screen.getByRole('timer')).toHaveTextContent(remainingTime);

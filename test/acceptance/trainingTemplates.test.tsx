@@ -6,8 +6,6 @@ import { readStoredLogbook } from '../support/launchStore';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { selectTemplateAction } from '../support/training';
 
-jest.mock('react-native-sortables', () => jest.requireActual('../fakes/sortables'));
-
 async function openNewTemplate() {
   const services = await renderApp();
   await pressButton('New template');
