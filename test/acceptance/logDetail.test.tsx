@@ -95,7 +95,7 @@ describe('the touch timeline', () => {
   });
 
   it.each([
-    ['3', '5', 'The score was edited. Your results count it as 3–5.'],
+    ['3', '5', 'Your results use the edited score, 3–5.'],
     ['', '', 'The score was removed, so these touches do not count in your results.'],
   ])('explains a score edited to %j and %j', async (myScore, opponentScore, expectedText) => {
     await openLogDetail(BOUT_LOGBOOK);

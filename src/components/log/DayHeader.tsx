@@ -3,10 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LogDay } from '../../domain/log/grouping';
-import { formatDay } from '../../i18n/formatDate';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
+import { formatDay, formatShortDay } from '../../i18n/formatDate';
 import { formatDayTotals } from '../../i18n/formatLog';
 import { MIN_TOUCH_TARGET, radii, spacing, useTheme } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
+
+/** Below this scaled width, the long date and the totals do not fit on one line. */
+const MIN_LONG_DATE_WIDTH = 375;
 
 interface DayHeaderProps {
   day: LogDay;
@@ -18,7 +22,8 @@ export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const day = formatDay(dayStartMs, todayMs);
+  const formatDate = useScaledWidth() < MIN_LONG_DATE_WIDTH ? formatShortDay : formatDay;
+  const day = formatDate(dayStartMs, todayMs);
   const totals = formatDayTotals(logs);
   return (
     <Touchable
@@ -44,8 +49,9 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.xs,
     paddingLeft: 2,
   },
   totals: {

@@ -1,14 +1,10 @@
-import type { Fencer } from '../bout/touch';
+import { getOtherFencer, type Fencer } from '../bout/touch';
 import type { BoutLog } from './log';
 
 /** The winner of a bout that its score does not decide. */
 export type Decision = Pick<BoutLog, 'winner' | 'winReason'>;
 
 const NO_DECISION: Decision = { winner: null, winReason: null };
-
-export function getOtherFencer(fencer: Fencer): Fencer {
-  return fencer === 'me' ? 'opp' : 'me';
-}
 
 export function decideByPriority(winner: Fencer | null): Decision {
   return winner === null ? NO_DECISION : { winner, winReason: 'priority' };

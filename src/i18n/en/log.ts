@@ -92,7 +92,7 @@ export const log = {
     touchCount_one: '{{count}} touch',
     touchCount_other: '{{count}} touches',
     mismatchTitle: 'The touches add up to {{score}}',
-    mismatchDetail: 'The score was edited. Your results count it as {{score}}.',
+    mismatchDetail: 'Your results use the edited score, {{score}}.',
     mismatchWithoutScore: 'The score was removed, so these touches do not count in your results.',
     gear: 'Gear',
     missing: {

@@ -4,8 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Glyph } from '../../components/common/Glyph';
 import { Screen, TabHeader } from '../../components/layout';
 import { LogBrowser } from '../../components/log/LogBrowser';
-import { Chip, EmptyState, ILLUSTRATION_SIZE } from '../../components/ui';
+import { Chip, EmptyState, IconButton, ILLUSTRATION_SIZE } from '../../components/ui';
 import { useFocusedLogbook } from '../../hooks/useAppStore';
+import { useScaledWidth } from '../../hooks/useScaledWidth';
+
+/** Below this scaled width, a labelled chip would truncate the title. */
+const MIN_CHIP_WIDTH = 240;
+
+function EnterResultButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isIconOnly = useScaledWidth() < MIN_CHIP_WIDTH;
+  const action = { label: t('log.enterResult'), onPress: () => navigation.navigate('ResultEntry') };
+  if (isIconOnly) return <IconButton {...action} icon="keypad-outline" />;
+  return <Chip {...action} text={action.label} />;
+}
 
 export function LogScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +30,7 @@ export function LogScreen(): ReactElement {
         title={t('log.title')}
         addAction={{ label: t('log.newLog'), onPress: () => navigation.navigate('LogEditor') }}
       >
-        <Chip text={t('log.enterResult')} onPress={() => navigation.navigate('ResultEntry')} />
+        <EnterResultButton />
       </TabHeader>
       {logbook.logs.length > 0 ? (
         <LogBrowser logbook={logbook} />

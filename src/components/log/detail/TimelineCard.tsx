@@ -16,7 +16,6 @@ function ScoreMismatchNotice({ log }: { log: BoutLog }): ReactElement | null {
   const score = formatBoutScore(log);
   return (
     <Notice
-      icon="information-circle-outline"
       title={t('log.detail.mismatchTitle', { score: formatScore(me, opp) })}
       detail={
         score === null

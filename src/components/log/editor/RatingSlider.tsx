@@ -2,9 +2,9 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import type { RatingName } from '../../../domain/log/log';
+import { useScaledWidth } from '../../../hooks/useScaledWidth';
 import { formatRating } from '../../../i18n/formatLog';
 import { MIN_TOUCH_TARGET, spacing, useTheme } from '../../../theme';
 import { Text } from '../../ui';
@@ -13,7 +13,7 @@ import type { LogFormProps } from './logForm';
 /** The native slider has no unset state, so this position stands for null. */
 const UNRATED_POSITION = 0;
 
-/** Below this screen width, at the default text size, the track needs a line of its own. */
+/** Below this scaled width, the track needs a line of its own. */
 const MIN_INLINE_WIDTH = 360;
 
 interface RatingSliderProps extends LogFormProps {
@@ -27,7 +27,7 @@ export function RatingSlider({ control, name, label, max }: RatingSliderProps): 
   const { colors } = useTheme();
   const { field } = useController({ control, name });
   const rating = field.value ?? null;
-  const isStacked = useSafeAreaFrame().width / PixelRatio.getFontScale() < MIN_INLINE_WIDTH;
+  const isStacked = useScaledWidth() < MIN_INLINE_WIDTH;
 
   const labelText = (
     <Text variant="bodyStrong" style={styles.label}>
