@@ -22,8 +22,8 @@ export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const formatDate = useScaledWidth() < MIN_LONG_DATE_WIDTH ? formatShortDay : formatDay;
-  const day = formatDate(dayStartMs, todayMs);
+  const isNarrow = useScaledWidth() < MIN_LONG_DATE_WIDTH;
+  const day = formatDay(dayStartMs, todayMs);
   const totals = formatDayTotals(logs);
   return (
     <Touchable
@@ -32,7 +32,7 @@ export function DayHeader({ day: { dayStartMs, logs }, todayMs }: DayHeaderProps
       style={styles.header}
     >
       <Text variant="overline" color="onSurfaceVariant">
-        {day}
+        {isNarrow ? formatShortDay(dayStartMs, todayMs) : day}
       </Text>
       <View style={[styles.totals, { backgroundColor: colors.surfaceVariant }]}>
         <Text variant="badge">{totals}</Text>

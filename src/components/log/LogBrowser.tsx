@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_LOG_FILTER, filterLogs } from '../../domain/log/filter';
 import type { Logbook } from '../../domain/logbook';
@@ -7,8 +7,12 @@ import { EmptyState, Icon, ILLUSTRATION_SIZE } from '../ui';
 import { LogFilterBar } from './LogFilterBar';
 import { LogList } from './LogList';
 
-/** The search field and filters, above the logs that match them. */
-export function LogBrowser({ logbook }: { logbook: Logbook }): ReactElement {
+/** The filters and the logs that match them. Memoised, because its screen re-renders on blur. */
+export const LogBrowser = memo(function LogBrowser({
+  logbook,
+}: {
+  logbook: Logbook;
+}): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_LOG_FILTER);
   const appliedFilter = useDeferredValue(filter);
@@ -34,4 +38,4 @@ export function LogBrowser({ logbook }: { logbook: Logbook }): ReactElement {
       )}
     </>
   );
-}
+});
