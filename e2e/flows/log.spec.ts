@@ -81,3 +81,13 @@ test('the list mounts under 60 of 12,000 rows while it loads older logs', async 
 
   expect(Math.max(...rowCounts)).toBeLessThan(60);
 });
+
+test('the list mounts under 60 rows after a visit to a log', async ({ page }) => {
+  await openPreview(page, '?demo=12000');
+  await openTab(page, 'Log');
+
+  await locateLogRows(page).first().click();
+  await pressButton(page, 'Back');
+
+  expect(await locateLogRows(page).count()).toBeLessThan(60);
+});
