@@ -1,3 +1,5 @@
+import { memoizeFunction } from './memoize';
+
 // Soft hyphen, zero-width space, direction marks and word joiner: invisible in pasted text.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 const APOSTROPHES = /[\u2018\u2019\u02BC\u2032`\u00B4]/g;
@@ -23,18 +25,26 @@ export function normalizeLine(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Names and tags with equal keys differ only in case, spacing, Unicode form or apostrophes. */
-export function getMatchKey(text: string): string {
+function foldText(text: string): string {
   return normalizeLine(text).replace(APOSTROPHES, "'").toLowerCase();
 }
 
+/**
+ * Names and tags with equal keys differ only in case, spacing, Unicode form or apostrophes. Keys are
+ * cached, because each keystroke in a name field compares the name with every opponent.
+ */
+export const getMatchKey = memoizeFunction(foldText, new Map());
+
 /** The match key without accents, for substring search. */
 export function getSearchKey(text: string): string {
-  return getMatchKey(text)
+  return foldText(text)
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
 }
+
+/** For short text that recurs, such as names, locations and tags. */
+export const getCachedSearchKey = memoizeFunction(getSearchKey, new Map());
 
 export function compareText(first: string, second: string): number {
   return collator.compare(first, second);

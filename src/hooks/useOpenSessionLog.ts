@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { createSessionDraft } from '../domain/training/sessionDraft';
+import { getDefaultWeapon } from '../store/stores';
 import { useStores } from './useAppStore';
 
 /** Returns a function that opens the Log editor with the result of the ended session. */
 export function useOpenSessionLog(): () => void {
   const navigation = useNavigation();
-  const { liveRecords, logbook, preferences } = useStores();
+  const stores = useStores();
   return () => {
-    const { liveSession } = liveRecords.getState();
+    const { liveSession } = stores.liveRecords.getState();
     if (!liveSession) return;
-    const [newestLog] = logbook.getState().logs;
-    const weapon = newestLog?.weapon ?? preferences.getState().boutSetup.weapon;
+    const weapon = getDefaultWeapon(stores);
     navigation.navigate('LogEditor', { draft: createSessionDraft(liveSession, weapon) });
   };
 }

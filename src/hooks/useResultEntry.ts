@@ -9,6 +9,7 @@ import {
   type ResultSettings,
 } from '../domain/results/resultEntry';
 import { normalizeLine } from '../domain/text';
+import { getDefaultWeapon } from '../store/stores';
 import { useActions, useStores } from './useAppStore';
 import { useServices } from './useServices';
 import { useTodayMs } from './useTodayMs';
@@ -35,13 +36,14 @@ export function useResultEntry(
   initialValues?: ResultSettings & { opponentName: string },
 ): ResultEntry {
   const { clock, generateId } = useServices();
-  const { logbook, preferences } = useStores();
+  const stores = useStores();
+  const { logbook } = stores;
   const { saveLog } = useActions();
   const todayMs = useTodayMs();
 
   function getInitialSettings(): ResultSettings {
     const { logs } = logbook.getState();
-    const weapon = logs[0]?.weapon ?? preferences.getState().boutSetup.weapon;
+    const weapon = getDefaultWeapon(stores);
     return (
       initialValues ??
       inferResultSettings(getLogsOfDay(logs, todayMs)) ?? { weapon, ...CLUB_NIGHT_SETTINGS }
@@ -70,7 +72,7 @@ export function useResultEntry(
     const startedAtMs = getResultStartMs(logs, dayMs, clock.getTimeMs());
     const log = inheritLocationAndGear(
       createResultLog(generateId(), startedAtMs, settings, score),
-      logs,
+      logbook.getState(),
     );
     const isSaved = await saveLog({ log, opponentName });
     if (isSaved) {

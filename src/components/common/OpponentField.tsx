@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAX_NAME_LENGTH } from '../../domain/fields';
 import { getRecentOpponents, searchOpponents } from '../../domain/opponent/history';
 import { findOpponentByName } from '../../domain/opponent/opponent';
 import { useLogbook } from '../../hooks/useAppStore';
@@ -9,13 +10,15 @@ import { Chip, ChipScroller, TextField, type TextFieldProps } from '../ui';
 
 const SUGGESTION_COUNT = 8;
 
-type OpponentFieldProps = Pick<
+interface OpponentFieldProps extends Pick<
   TextFieldProps,
-  'label' | 'value' | 'onChangeText' | 'error' | 'ref' | 'autoFocus' | 'onSubmitEditing'
->;
+  'label' | 'value' | 'onChangeText' | 'ref' | 'autoFocus' | 'onSubmitEditing'
+> {
+  isTooLong: boolean;
+}
 
 /** A name input that suggests recent opponents, or those that match the partly typed name. */
-export function OpponentField(props: OpponentFieldProps): ReactElement {
+export function OpponentField({ isTooLong, ...props }: OpponentFieldProps): ReactElement {
   const { value, onChangeText } = props;
   const { t } = useTranslation();
   const logs = useLogbook((logbook) => logbook.logs);
@@ -31,6 +34,7 @@ export function OpponentField(props: OpponentFieldProps): ReactElement {
     <View style={styles.field}>
       <TextField
         {...props}
+        error={isTooLong ? t('common.tooLong', { max: MAX_NAME_LENGTH }) : undefined}
         icon="person-outline"
         placeholder={t('fencing.opponentPlaceholder')}
         autoCapitalize="words"

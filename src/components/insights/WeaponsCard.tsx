@@ -5,7 +5,7 @@ import { Pie, PolarChart } from 'victory-native';
 import type { Weapon } from '../../domain/fields';
 import type { WeaponShare } from '../../domain/insights/weaponShares';
 import { formatCount } from '../../i18n/formatNumber';
-import { formatPercentage } from '../../i18n/formatPercentage';
+import { formatShare } from '../../i18n/formatPercentage';
 import { spacing, useTheme, type ColorName } from '../../theme';
 import { Card, CardHeader, Dot, Text } from '../ui';
 import { ChartFigure } from './ChartFigure';
@@ -32,7 +32,7 @@ export function WeaponsCard({ shares, logCount }: WeaponsCardProps): ReactElemen
     color: colors[WEAPON_COLORS[share.weapon]],
     count: share.logCount,
     countText: t('insights.logCount', { count: share.logCount }),
-    percentageText: formatPercentage(share.percentage, share.logCount, logCount),
+    percentageText: formatShare(share.percentage),
   }));
   const sliceSummaries = slices.map(
     ({ name, percentageText, countText }) => `${name}: ${percentageText}, ${countText}`,

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_NAME_LENGTH } from '../../domain/fields';
 import { getRecentOpponents } from '../../domain/opponent/history';
 import { findOpponentByName, opponentSchema } from '../../domain/opponent/opponent';
 import { normalizeLine } from '../../domain/text';
@@ -39,7 +38,7 @@ function OpponentSheet({ onSubmit, onClose }: OpponentSheetProps): ReactElement 
       <OpponentField
         label={t('fencing.fencers.opp')}
         value={text}
-        error={isTooLong ? t('common.tooLong', { max: MAX_NAME_LENGTH }) : undefined}
+        isTooLong={isTooLong}
         autoFocus
         onChangeText={setText}
         onSubmitEditing={submitName}

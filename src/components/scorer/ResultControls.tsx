@@ -27,7 +27,7 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
   const { opponentName } = status;
 
   async function saveBout(): Promise<void> {
-    const completeLog = inheritLocationAndGear(log, logbook.getState().logs);
+    const completeLog = inheritLocationAndGear(log, logbook.getState());
     const isSaved = await saveLog({ log: completeLog, opponentName });
     if (isSaved) showToast('success', t('scorer.result.saved'));
   }

@@ -8,7 +8,6 @@ import { z } from 'zod';
 import { FORMAT_RULES } from '../../domain/bout/format';
 import { liveBoutSchema } from '../../domain/bout/liveBout';
 import { boutSetupSchema } from '../../domain/bout/setup';
-import { MAX_NAME_LENGTH } from '../../domain/fields';
 import { useActions, usePreferences } from '../../hooks/useAppStore';
 import { OpponentField } from '../common/OpponentField';
 import { FormContent } from '../layout';
@@ -81,7 +80,7 @@ export function SetupForm(): ReactElement {
               ref={field.ref}
               label={t('scorer.setup.opponent')}
               value={field.value ?? ''}
-              error={fieldState.error && t('common.tooLong', { max: MAX_NAME_LENGTH })}
+              isTooLong={fieldState.invalid}
               onChangeText={field.onChange}
             />
             <ScoutingCard opponentName={field.value ?? ''} />

@@ -1,5 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
+import { removeRetiredGearIds } from '../gear/selection';
+import type { Logbook } from '../logbook';
 import { getLogsInInterval } from './interval';
 import type { BoutLog, Log } from './log';
 
@@ -8,9 +10,14 @@ export function getLogsOfDay(logs: readonly Log[], timeMs: number): Log[] {
   return getLogsInInterval(logs, startOfDay(timeMs), endOfDay(timeMs));
 }
 
-/** Copies the location and gear of that day's last log with the same weapon, if there is one. */
-export function inheritLocationAndGear(bout: BoutLog, logs: readonly Log[]): BoutLog {
+/** Copies the location and the unretired gear of that day's last log with the same weapon. */
+export function inheritLocationAndGear(bout: BoutLog, { logs, gear }: Logbook): BoutLog {
   const dayLogs = getLogsOfDay(logs, Date.parse(bout.startedAt));
   const lastLog = dayLogs.find((log) => log.weapon === bout.weapon);
-  return lastLog ? { ...bout, location: lastLog.location, gearIds: lastLog.gearIds } : bout;
+  if (!lastLog) return bout;
+  return {
+    ...bout,
+    location: lastLog.location,
+    gearIds: removeRetiredGearIds(lastLog.gearIds, gear),
+  };
 }

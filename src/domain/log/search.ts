@@ -1,16 +1,13 @@
 import type { Logbook } from '../logbook';
 import { memoizeFunction } from '../memoize';
-import { getSearchKey } from '../text';
+import { getCachedSearchKey, getSearchKey } from '../text';
 import type { Log } from './log';
-
-/** Normalising text is slow, and names, locations and tags repeat from log to log. */
-const getRepeatedSearchKey = memoizeFunction(getSearchKey, new Map());
 
 function buildSearchText(log: Log): string {
   const labels = [log.location, log.kind === 'training' ? log.focus : null, ...log.tags];
   let searchText = log.notes === null ? '' : getSearchKey(log.notes);
   for (const label of labels) {
-    if (label !== null) searchText += ` ${getRepeatedSearchKey(label)}`;
+    if (label !== null) searchText += ` ${getCachedSearchKey(label)}`;
   }
   return searchText;
 }
@@ -21,7 +18,7 @@ const getSearchText = memoizeFunction(buildSearchText, new WeakMap());
 function mapNameKeysById(
   records: readonly { id: string; name: string }[],
 ): Map<string | null, string> {
-  return new Map(records.map(({ id, name }) => [id, getRepeatedSearchKey(name)]));
+  return new Map(records.map(({ id, name }) => [id, getCachedSearchKey(name)]));
 }
 
 /** Returns the searchable text of each log, in the order of `logs`. */

@@ -1,6 +1,6 @@
 import type { BoutLog, Log } from '../log/log';
 import { getBoutResult, type BoutResult } from '../log/result';
-import { getSearchKey } from '../text';
+import { getCachedSearchKey, getSearchKey } from '../text';
 import type { Opponent } from './opponent';
 
 const RECENT_RESULT_COUNT = 5;
@@ -18,7 +18,7 @@ export function getRecentResults(bouts: readonly BoutLog[]): BoutResult[] {
 export function searchOpponents(opponents: readonly Opponent[], query: string): Opponent[] {
   const searchKey = getSearchKey(query);
   if (searchKey === '') return [...opponents];
-  return opponents.filter((opponent) => getSearchKey(opponent.name).includes(searchKey));
+  return opponents.filter((opponent) => getCachedSearchKey(opponent.name).includes(searchKey));
 }
 
 /** Returns up to `limit` of `opponents`: most recently fenced first, then those without bouts. */

@@ -5,6 +5,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Fencer } from '../bout/touch';
 import type { Weapon } from '../fields';
 import { getLogsOfDay } from '../log/day';
+import { decideByPriority } from '../log/decision';
 import { createBoutLog } from '../log/draft';
 import type { BoutLog, Log, Stage } from '../log/log';
 import { MS_PER_MINUTE } from '../timer';
@@ -69,6 +70,6 @@ export function createResultLog(
     ...createBoutLog({ id, startedAtMs, weapon, durationMin }),
     ...score,
     stage,
-    winReason: score.winner ? 'priority' : null,
+    ...decideByPriority(score.winner),
   };
 }

@@ -28,6 +28,24 @@ export const common = {
     storage: 'Your phone may be out of space. Free some up and try again.',
     tooLarge: 'This holds too much text to store. Shorten its notes and try again.',
   },
+  missing: {
+    log: {
+      header: 'Log',
+      title: 'This log has been deleted',
+      message: 'It is no longer in your logbook.',
+    },
+    opponent: {
+      header: 'Opponent',
+      title: 'This opponent is gone',
+      message: 'They were deleted, or merged with another opponent.',
+    },
+    gear: {
+      header: 'Gear',
+      title: 'This item has been deleted',
+      message: 'It is no longer in your bag.',
+    },
+    action: 'Go back',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Everything you saved is still on this phone.',

@@ -95,10 +95,5 @@ export const log = {
     mismatchDetail: 'Your results use the edited score, {{score}}.',
     mismatchWithoutScore: 'The score was removed, so these touches do not count in your results.',
     gear: 'Gear',
-    missing: {
-      title: 'This log has been deleted',
-      message: 'It is no longer in your logbook.',
-      action: 'Go back',
-    },
   },
 } as const;

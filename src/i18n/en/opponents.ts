@@ -27,11 +27,6 @@ export const opponents = {
     bouts: 'Bouts',
     noBouts: 'Bouts that you log against this opponent appear here.',
   },
-  missing: {
-    title: 'This opponent is gone',
-    message: 'They were deleted, or merged with another opponent.',
-    action: 'Go back',
-  },
   editor: {
     title: 'Edit opponent',
     name: 'Name',

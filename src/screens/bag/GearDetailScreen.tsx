@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GearOverview } from '../../components/bag/GearOverview';
 import { MaintenanceEditor } from '../../components/bag/MaintenanceEditor';
 import { MaintenanceList } from '../../components/bag/MaintenanceList';
+import { MissingRecord } from '../../components/common/MissingRecord';
 import { Footer, Screen, ScrollContent, StackHeader } from '../../components/layout';
 import {
   Button,
@@ -16,7 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { toTimestamp } from '../../domain/fields';
-import type { Maintenance } from '../../domain/gear/gearItem';
+import type { GearItem, Maintenance } from '../../domain/gear/gearItem';
 import { calculateGearHistory } from '../../domain/gear/history';
 import { findById } from '../../domain/records';
 import { useActions, useFocusedLogbook } from '../../hooks/useAppStore';
@@ -29,10 +30,11 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
   const { clock, generateId } = useServices();
   const { deleteGearItem } = useActions();
   const { gear, logs } = useFocusedLogbook();
-  const item = findById(gear, itemId);
+  // Keeps the item on screen between its deletion and the navigation that follows.
+  const [itemToDelete, setItemToDelete] = useState<GearItem | null>(null);
+  const item = itemToDelete ?? findById(gear, itemId);
   const history = useMemo(() => item && calculateGearHistory(item, logs), [item, logs]);
   const [editedEntry, setEditedEntry] = useState<Maintenance | null>(null);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function addMaintenance(): void {
     const date = toTimestamp(clock.getTimeMs());
@@ -40,15 +42,11 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
   }
 
   async function deleteItem(): Promise<void> {
-    if (await deleteGearItem(itemId)) navigation.goBack();
+    const isDeleted = await deleteGearItem(itemId);
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
-  if (!item || !history)
-    return (
-      <Screen>
-        <StackHeader title={t('bag.detail.title')} />
-      </Screen>
-    );
+  if (!item || !history) return <MissingRecord kind="gear" />;
 
   return (
     <Screen>
@@ -61,7 +59,7 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
         <IconButton
           icon="trash-outline"
           label={t('bag.detail.delete')}
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={() => setItemToDelete(item)}
         />
       </StackHeader>
       <ScrollContent>
@@ -92,14 +90,14 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
       {editedEntry && (
         <MaintenanceEditor item={item} entry={editedEntry} onClose={() => setEditedEntry(null)} />
       )}
-      {isConfirmingDelete && (
+      {itemToDelete && (
         <ConfirmSheet
           title={t('bag.detail.deleteTitle', { name: item.name })}
           message={t('bag.detail.deleteMessage')}
           confirmLabel={t('bag.detail.delete')}
           isDestructive
           onConfirm={deleteItem}
-          onClose={() => setIsConfirmingDelete(false)}
+          onClose={() => setItemToDelete(null)}
         />
       )}
     </Screen>

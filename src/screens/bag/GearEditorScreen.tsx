@@ -47,7 +47,8 @@ export function GearEditorScreen({ navigation, route }: ScreenProps<'GearEditor'
   );
 
   async function saveItem(item: GearItem): Promise<void> {
-    if (!(await saveGearItem(item))) return;
+    const isSaved = await saveGearItem(item);
+    if (!isSaved || !navigation.isFocused()) return;
     disableGuard();
     navigation.goBack();
   }

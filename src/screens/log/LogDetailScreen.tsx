@@ -24,7 +24,7 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
   // Keeps the log on screen between its deletion and the navigation that follows.
   const [logToDelete, setLogToDelete] = useState<Log | null>(null);
   const log = logToDelete ?? findById(logs, logId);
-  if (!log) return <MissingLog />;
+  if (!log) return <MissingRecord kind="log" />;
 
   const isBout = log.kind === 'bout';
   const opponent = isBout ? findById(opponents, log.opponentId) : undefined;

@@ -99,7 +99,11 @@ function LogEditor({ navigation, route: { params }, initialDraft }: LogEditorPro
 
 export function LogEditorScreen(props: ScreenProps<'LogEditor'>): ReactElement {
   const initialDraft = useInitialDraft(props.route.params);
-  return initialDraft ? <LogEditor {...props} initialDraft={initialDraft} /> : <MissingLog />;
+  return initialDraft ? (
+    <LogEditor {...props} initialDraft={initialDraft} />
+  ) : (
+    <MissingRecord kind="log" />
+  );
 }
 
 const styles = StyleSheet.create({

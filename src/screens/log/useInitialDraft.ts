@@ -5,6 +5,7 @@ import { findById } from '../../domain/records';
 import { useStores } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import type { StackParamList } from '../../navigation/types';
+import { getDefaultWeapon } from '../../store/stores';
 
 function findStoredDraft({ logs, opponents }: Logbook, logId: string): LogDraft | null {
   const log = findById(logs, logId);
@@ -23,7 +24,7 @@ export function useInitialDraft(params: StackParamList['LogEditor']): LogDraft |
     const log = createTrainingLog({
       id: generateId(),
       startedAtMs: clock.getTimeMs(),
-      weapon: logbook.logs[0]?.weapon ?? stores.preferences.getState().boutSetup.weapon,
+      weapon: getDefaultWeapon(stores),
       durationMin: DEFAULT_DURATION_MINUTES.training,
     });
     return { log, opponentName: null };

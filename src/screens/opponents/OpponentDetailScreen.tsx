@@ -26,7 +26,7 @@ export function OpponentDetailScreen({
   const bouts = useMemo(() => getBoutsAgainst(logs, opponentId), [logs, opponentId]);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const opponent = findById(opponents, opponentId);
-  if (!opponent) return <MissingOpponent />;
+  if (!opponent) return <MissingRecord kind="opponent" />;
 
   function addScoutingNote(): void {
     navigation.navigate('OpponentEditor', { opponentId, focusedField: 'scoutingNote' });

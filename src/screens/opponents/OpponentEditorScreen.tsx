@@ -38,7 +38,7 @@ export function OpponentEditorScreen({
     defaultValues: storedOpponent,
   });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
-  if (!storedOpponent) return <MissingOpponent />;
+  if (!storedOpponent) return <MissingRecord kind="opponent" />;
 
   function returnToDetail(savedOpponentId: string): void {
     // The user can leave during a slow write.

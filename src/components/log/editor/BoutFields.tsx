@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MAX_NAME_LENGTH } from '../../../domain/fields';
 import { STAGES } from '../../../domain/log/log';
 import { OpponentField } from '../../common/OpponentField';
 import { Chip, ChipScroller, Field } from '../../ui';
@@ -21,7 +20,7 @@ export function BoutFields({ control }: LogFormProps): ReactElement {
             ref={field.ref}
             label={t('log.editor.opponent')}
             value={field.value ?? ''}
-            error={fieldState.error && t('common.tooLong', { max: MAX_NAME_LENGTH })}
+            isTooLong={fieldState.invalid}
             onChangeText={field.onChange}
           />
         )}

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Screen, StackHeader } from '../layout';
 import { EmptyState, Icon, ILLUSTRATION_SIZE } from '../ui';
 
-/** Replaces a screen whose log was deleted from another screen above it. */
-export function MissingLog(): ReactElement {
+/** Replaces a screen whose record was deleted from another screen above it. */
+export function MissingRecord({ kind }: { kind: 'log' | 'opponent' | 'gear' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen>
-      <StackHeader title={t('log.title')} />
+      <StackHeader title={t(`common.missing.${kind}.header`)} />
       <EmptyState
         illustration={<Icon name="trash-outline" size={ILLUSTRATION_SIZE} color="primary" />}
-        title={t('log.detail.missing.title')}
-        message={t('log.detail.missing.message')}
-        action={{ label: t('log.detail.missing.action'), onPress: navigation.goBack }}
+        title={t(`common.missing.${kind}.title`)}
+        message={t(`common.missing.${kind}.message`)}
+        action={{ label: t('common.missing.action'), onPress: navigation.goBack }}
       />
     </Screen>
   );
