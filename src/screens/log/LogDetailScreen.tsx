@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/common/MissingRecord';
 import { Screen, ScrollContent, StackHeader } from '../../components/layout';
 import { BoutHero } from '../../components/log/detail/BoutHero';
 import { GearLinks } from '../../components/log/detail/GearLinks';
@@ -7,7 +8,6 @@ import { OpponentLink } from '../../components/log/detail/OpponentLink';
 import { ReviewCard } from '../../components/log/detail/ReviewCard';
 import { TimelineCard } from '../../components/log/detail/TimelineCard';
 import { TrainingHero } from '../../components/log/detail/TrainingHero';
-import { MissingLog } from '../../components/log/MissingLog';
 import { TemplateSummary } from '../../components/log/TemplateSummary';
 import { ConfirmSheet, IconButton } from '../../components/ui';
 import type { Log } from '../../domain/log/log';

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingRecord } from '../../components/common/MissingRecord';
 import { Screen, StackHeader } from '../../components/layout';
 import { DeleteOpponentSheet } from '../../components/opponents/DeleteOpponentSheet';
-import { MissingOpponent } from '../../components/opponents/MissingOpponent';
 import { OpponentBoutRow } from '../../components/opponents/OpponentBoutRow';
 import { OpponentOverview } from '../../components/opponents/OpponentOverview';
 import { RowList } from '../../components/opponents/RowList';

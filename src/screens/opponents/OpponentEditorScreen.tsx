@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MissingRecord } from '../../components/common/MissingRecord';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
 import { FormContent, Screen, StackHeader } from '../../components/layout';
 import { MergeSheet, type MergeRequest } from '../../components/opponents/MergeSheet';
-import { MissingOpponent } from '../../components/opponents/MissingOpponent';
 import {
   buildOptions,
   Button,
