@@ -23,7 +23,8 @@ const lanAddress = options.localhost ? undefined : findLanAddress();
 if (lanAddress) {
   const phoneUrl = `exp://${lanAddress}:${options.port}`;
   qrCode.generate(phoneUrl, { small: true });
-  console.log(`Phone:   scan the code to open ${phoneUrl} in Expo Go`);
+  console.log(`Android: scan the code to open ${phoneUrl} in Expo Go`);
+  console.log('iPhone:  Expo Go requires a sign-in, so use `npm run dev:iphone`');
 }
 console.log(`Browser: http://localhost:${options.port}`);
 console.log(`Demo:    http://localhost:${options.port}/?demo\n`);

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Glyph } from '../components/common/Glyph';
 import { Dot, Icon, Text, Touchable } from '../components/ui';
 import { useLiveRecords } from '../hooks/useAppStore';
@@ -12,6 +12,9 @@ import { liveTheme, MAX_FIGURE_SCALE, ThemeContext, useTheme, type ColorName } f
 import type { TabParamList } from './types';
 
 const ICON_SIZE = 25;
+
+/** iOS has no trait for a tab, so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type TabName = keyof TabParamList;
 
@@ -52,7 +55,7 @@ function TabButton({ name, isSelected, hasOpenBout, onPress }: TabButtonProps): 
   const title = t(TITLE_KEYS[name]);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={hasOpenBout ? t('scorer.tabWithOpenBout') : title}
       aria-selected={isSelected}
       onPress={onPress}

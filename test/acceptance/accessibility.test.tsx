@@ -1,8 +1,8 @@
-import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { generateLogbook } from '../../dev/demo/generateLogbook';
 import { buildBoutLog } from '../builders/records';
 import { openTab, pressButton, selectOption } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const SEASON = generateLogbook({ logCount: 40, nowMs: Date.parse('2027-01-08T12:00:00') });
 const TODAYS_BOUT = buildBoutLog({
@@ -11,9 +11,6 @@ const TODAYS_BOUT = buildBoutLog({
   gearIds: [SEASON.gear[0].id],
 });
 const LOGBOOK = { ...SEASON, logs: [TODAYS_BOUT, ...SEASON.logs] };
-
-/** Native controls whose role comes from the platform. */
-const NATIVE_CONTROL_TYPES = ['TextInput', 'RNCSlider'];
 
 /** For each screen, its tab and the buttons that lead to it. */
 const SCREEN_PATHS = {
@@ -41,19 +38,18 @@ const SCREEN_PATHS = {
   'opponent editor': ['Bag', 'Settings', /^Opponents/, /^Moreau/, 'Edit opponent'],
 };
 
-function isNativeControl({ type }) {
-  return NATIVE_CONTROL_TYPES.includes(type);
+/** A text input gets its role from the platform. */
+function isTextInput({ type }) {
+  return type === 'TextInput';
 }
 
 /** Pressability gives the host view of every pressable an `onClick` prop. */
 function getVisibleControls() {
   return screen.root
-    .findAll(
-      (node) => typeof node.type === 'string' && (isNativeControl(node) || node.props.onClick),
-    )
+    .findAll((node) => typeof node.type === 'string' && (isTextInput(node) || node.props.onClick))
     .filter((node) => !isHiddenFromAccessibility(node))
     .map((node) => ({
-      role: isNativeControl(node) ? node.type : node.props.role,
+      role: isTextInput(node) ? node.type : node.props.role,
       name: node.props['aria-label'] ?? node.props.accessibilityLabel,
     }));
 }
@@ -84,4 +80,22 @@ it('gives every control of the bout log editor a role and a name', async () => {
   await selectOption('Bout');
 
   expectNamedControls();
+});
+
+it.each([
+  [['increment', 'increment'], '2 out of 5'],
+  [['increment', 'decrement'], 'Not rated'],
+  [Array(6).fill('increment'), '5 out of 5'],
+])('adjusts a rating with the screen reader actions %j to "%s"', async (actionNames, expected) => {
+  await renderApp();
+  await openTab('Log');
+  await pressButton('New log');
+  const slider = screen.getByRole('adjustable', { name: 'Attack' });
+
+  for (const actionName of actionNames) {
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+    await advanceTime(0);
+  }
+
+  expect(slider).toHaveAccessibilityValue({ text: expected });
 });

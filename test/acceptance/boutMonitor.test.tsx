@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { repeatTouch } from '../builders/bout';
-import { openTab, pressButton } from '../support/interactions';
+import { getTab, openTab, pressButton } from '../support/interactions';
 import { advanceTime, setAppState } from '../support/renderApp';
 import {
   readClock,
@@ -157,7 +157,7 @@ describe('an open bout', () => {
 
     await openTab('Bag');
 
-    expect(screen.getByRole('tab', { name: 'Scorer, bout open' })).toBeOnTheScreen();
+    expect(getTab('Scorer, bout open')).toBeOnTheScreen();
   });
 
   it('keeps the screen awake while paused on another tab', async () => {

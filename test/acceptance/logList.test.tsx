@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBoutLog, buildOpponent, buildTemplate, buildTrainingLog } from '../builders/records';
-import { fillField, pressButton, selectOption } from '../support/interactions';
+import { fillField, getTab, pressButton, selectOption } from '../support/interactions';
 import { getLogRowNames, openLogTab } from '../support/log';
 
 const LOGBOOK = {
@@ -90,7 +90,7 @@ describe('the empty state', () => {
 
     await pressButton(buttonName);
 
-    expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+    expect(getTab(tabName)).toBeSelected();
   });
 });
 

@@ -6,7 +6,7 @@ import { buildStorage } from '../builders/storage';
 import type { FakeStorage } from '../fakes/FakeStorage';
 import { createFakeServices } from '../fakes/services';
 import { readCompleteBackup } from '../support/backup';
-import { pressButton } from '../support/interactions';
+import { getTab, pressButton } from '../support/interactions';
 import { readStoredLogbook } from '../support/launchStore';
 import { renderApp } from '../support/renderApp';
 import { deleteAllData, previewRestore, restoreText } from '../support/settings';
@@ -66,7 +66,7 @@ describe.each(Object.entries(SUBJECTS_BY_KEY))('with key "%s" corrupt', (key, ex
 
     await restoreText(services, buildBackupText());
 
-    expect(screen.getByRole('tab', { name: 'Log' })).toBeOnTheScreen();
+    expect(getTab('Log')).toBeOnTheScreen();
     expect(await readStoredLogbook(services.storage)).toEqual(LINKED_LOGBOOK);
   });
 
@@ -111,7 +111,7 @@ describe('try again', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('tab', { name: 'Log' })).toBeOnTheScreen();
+    expect(getTab('Log')).toBeOnTheScreen();
   });
 
   it('says so if the read fails again', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime } from './renderApp';
 
 /** Presses a control without advancing the clock. */
@@ -15,8 +15,15 @@ export async function selectOption(name: string | RegExp) {
   await pressControl('radio', name);
 }
 
+/** Matches the label, because a tab's role differs between the platforms. */
+export function getTab(label: string | RegExp) {
+  const tabBar = screen.root.find((node) => node.props.role === 'tablist');
+  return within(tabBar).getByLabelText(label);
+}
+
 export async function openTab(name: string) {
-  await pressControl('tab', new RegExp(`^${name}`));
+  fireEvent.press(getTab(new RegExp(`^${name}`)));
+  await advanceTime(0);
 }
 
 export async function fillField(label: string, text: string) {

@@ -40,7 +40,7 @@ export async function fillScores(myScore: string, opponentScore: string) {
 }
 
 export async function setSlider(label: string, position: number) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', position);
+  fireEvent(screen.getByLabelText(label).findByType('RNCSlider'), 'valueChange', position);
   await advanceTime(0);
 }
 

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { liveTheme, ThemeContext } from '../../theme';
 import { Screen } from './Screen';
+import { SystemBars } from './SystemBars';
 
-/** A `Screen` in the live theme, with a light status bar while it has focus. */
+/** A `Screen` in the live theme, with light system bars while it has focus. */
 export function LiveScreen({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   return (
     <ThemeContext value={liveTheme}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <SystemBars />}
       <Screen>{children}</Screen>
     </ThemeContext>
   );

@@ -1,50 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRecentOpponents } from '../../domain/opponent/history';
-import { findOpponentByName, opponentSchema } from '../../domain/opponent/opponent';
-import { normalizeLine } from '../../domain/text';
+import { findOpponentByName } from '../../domain/opponent/opponent';
 import { useStores } from '../../hooks/useAppStore';
-import { OpponentField } from '../common/OpponentField';
-import { Button, Chip, ChipGroup, Field, Sheet } from '../ui';
+import { Chip, ChipGroup, Field } from '../ui';
+import { OpponentSheet } from './OpponentSheet';
 
 const MAX_CHIP_COUNT = 10;
 const REDUCED_CHIP_COUNT = 5;
 
 function prependMissingName(names: string[], name: string): string[] {
   return name === '' || names.includes(name) ? names : [name, ...names];
-}
-
-interface OpponentSheetProps {
-  onSubmit(name: string): void;
-  onClose(): void;
-}
-
-function OpponentSheet({ onSubmit, onClose }: OpponentSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const { data: name } = opponentSchema.shape.name.safeParse(text);
-  const isTooLong = name === undefined && normalizeLine(text) !== '';
-
-  function submitName(): void {
-    if (name) onSubmit(name);
-  }
-
-  return (
-    <Sheet
-      title={t('results.findOrAddTitle')}
-      footer={<Button label={t('common.done')} isDisabled={!name} onPress={submitName} />}
-      onClose={onClose}
-    >
-      <OpponentField
-        label={t('fencing.fencers.opp')}
-        value={text}
-        isTooLong={isTooLong}
-        autoFocus
-        onChangeText={setText}
-        onSubmitEditing={submitName}
-      />
-    </Sheet>
-  );
 }
 
 interface OpponentChipsProps {

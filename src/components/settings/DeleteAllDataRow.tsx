@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FormSheet, TextField, useIsCompactScreen } from '../ui';
@@ -14,7 +15,8 @@ function DeleteAllDataSheet({
   onClose,
 }: DeleteAllDataProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
+  const { control } = useForm({ defaultValues: { typedText: '' } });
+  const typedText = useWatch({ control, name: 'typedText' });
   const isCompactScreen = useIsCompactScreen();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const hasRoomForMessage = !(isCompactScreen && isKeyboardVisible);
@@ -29,13 +31,19 @@ function DeleteAllDataSheet({
       onSubmit={onDelete}
       onClose={onClose}
     >
-      <TextField
-        label={t('settings.deleteAll.prompt')}
-        value={typedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        onChangeText={setTypedText}
+      <Controller
+        control={control}
+        name="typedText"
+        render={({ field }) => (
+          <TextField
+            label={t('settings.deleteAll.prompt')}
+            value={field.value}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            onChangeText={field.onChange}
+          />
+        )}
       />
     </FormSheet>
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { createRoundsFormSchema, toDurationText } from '../../domain/training/segmentForms';
@@ -37,9 +37,6 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
       restDuration: toDurationText(DEFAULT_SEGMENT_SECONDS.rest),
     },
   });
-  const { field, fieldState: countState } = useController({ control, name: 'roundCount' });
-  const { ref: countInputRef, value: countText, onChange: setCountText } = field;
-  const roundCount = parseTypedInteger(countText) || 0;
   const validValues = schema.safeParse(useWatch({ control })).data;
 
   function createSegments(values: z.output<typeof schema>): SegmentDraft[] {
@@ -58,8 +55,9 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
     return t('training.rounds.summary', { segmentCount: segments.length, duration });
   }
 
-  function stepRoundCount(direction: 1 | -1): void {
-    setCountText(String(Math.min(maxRoundCount, Math.max(1, roundCount + direction))));
+  function stepRoundCount(text: string, direction: 1 | -1): string {
+    const roundCount = (parseTypedInteger(text) || 0) + direction;
+    return String(Math.min(maxRoundCount, Math.max(1, roundCount)));
   }
 
   const submitForm = handleSubmit((values) => {
@@ -76,21 +74,27 @@ export function RoundsSheet({ maxRoundCount, onSubmit, onClose }: RoundsSheetPro
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <SteppedField
-        label={t('training.rounds.count')}
-        error={countState.error && t('training.rounds.countError', { max: maxRoundCount })}
-        value={roundCount}
-        range={{ min: 1, max: maxRoundCount }}
-        onStep={stepRoundCount}
-      >
-        <FigureInput
-          ref={countInputRef}
-          label={t('training.rounds.count')}
-          value={countText}
-          isInvalid={countState.invalid}
-          onChangeText={setCountText}
-        />
-      </SteppedField>
+      <Controller
+        control={control}
+        name="roundCount"
+        render={({ field, fieldState }) => (
+          <SteppedField
+            label={t('training.rounds.count')}
+            error={fieldState.error && t('training.rounds.countError', { max: maxRoundCount })}
+            value={parseTypedInteger(field.value) || 0}
+            range={{ min: 1, max: maxRoundCount }}
+            onStep={(direction) => field.onChange(stepRoundCount(field.value, direction))}
+          >
+            <FigureInput
+              ref={field.ref}
+              label={t('training.rounds.count')}
+              value={field.value}
+              isInvalid={fieldState.invalid}
+              onChangeText={field.onChange}
+            />
+          </SteppedField>
+        )}
+      />
       <DurationField control={control} name="workDuration" label={t('training.kinds.work')} />
       <DurationField control={control} name="restDuration" label={t('training.kinds.rest')} />
       <FormTextField

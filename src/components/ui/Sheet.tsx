@@ -7,7 +7,8 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
  * A bottom sheet that is open while it is mounted. `SheetHost` renders the content, which keeps
- * the theme of this position in the tree but no other context of the screen.
+ * the theme of this position in the tree but no other context of the screen. Props reach it one
+ * commit late, so a text input must subscribe to its value inside the sheet, as `Controller` does.
  */
 export function Sheet(props: SheetProps): null {
   const id = useId();

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, radii, spacing, useTheme } from '../../theme';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -88,14 +89,10 @@ export function SheetPanel({
                 </Text>
               </View>
             </GestureDetector>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <SheetBody>
               {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
               {children}
-            </ScrollView>
+            </SheetBody>
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </Animated.View>
@@ -111,11 +108,5 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
   header: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: radii.pill },
-  content: {
-    gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: spacing.sm,
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
 });

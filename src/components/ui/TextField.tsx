@@ -44,7 +44,6 @@ export function TextField({
       <InputFrame borderColor={getBorderColor(Boolean(error), isFocused)}>
         {icon && <Icon name={icon} size={20} color="onSurfaceVariant" />}
         <TextInput
-          returnKeyType={multiline ? 'default' : 'done'}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

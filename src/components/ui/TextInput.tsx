@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
+  type HostInstance,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { MAX_TEXT_SCALE, textVariants, useTheme } from '../../theme';
@@ -11,6 +12,10 @@ export type TextInputHandle = NativeTextInput;
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
   ref?: Ref<TextInputHandle>;
+}
+
+export function getFocusedInput(): HostInstance | null {
+  return NativeTextInput.State.currentlyFocusedInput();
 }
 
 /** A themed input without a frame. Forms use `TextField`. */
@@ -23,6 +28,7 @@ export function TextInput({ label, style, ...props }: TextInputProps): ReactElem
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.onSurfaceVariant}
+      returnKeyType={props.multiline ? 'default' : 'done'}
       style={[styles.input, { color: colors.onSurface }, style]}
       {...props}
     />

@@ -27,6 +27,7 @@ export function RatingSlider({ control, name, label, max }: RatingSliderProps): 
   const { colors } = useTheme();
   const { field } = useController({ control, name });
   const rating = field.value ?? null;
+  const position = rating ?? UNRATED_POSITION;
   const isStacked = useScaledWidth() < MIN_INLINE_WIDTH;
 
   const labelText = (
@@ -40,22 +41,37 @@ export function RatingSlider({ control, name, label, max }: RatingSliderProps): 
       {rating === null ? t('log.notRated') : ` / ${max}`}
     </Text>
   );
+  function changePosition(newPosition: number): void {
+    field.onChange(newPosition <= UNRATED_POSITION ? null : Math.min(max, newPosition));
+  }
+
+  // VoiceOver cannot adjust the native slider, so its parent is the accessible element.
   const slider = (
-    <Slider
-      // The native component does not accept the aria-* aliases.
-      accessibilityLabel={label}
-      accessibilityValue={{ text: formatRating(rating, max) }}
-      minimumValue={UNRATED_POSITION}
-      maximumValue={max}
-      step={1}
-      tapToSeek
-      value={rating ?? UNRATED_POSITION}
-      onValueChange={(position) => field.onChange(position === UNRATED_POSITION ? null : position)}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.outlineStrong}
-      thumbTintColor={rating === null ? colors.onSurfaceVariant : colors.primary}
-      style={styles.slider}
-    />
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={formatRating(rating, max)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changePosition(position + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+    >
+      <View aria-hidden>
+        <Slider
+          minimumValue={UNRATED_POSITION}
+          maximumValue={max}
+          step={1}
+          tapToSeek
+          value={position}
+          onValueChange={changePosition}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.outlineStrong}
+          thumbTintColor={rating === null ? colors.onSurfaceVariant : colors.primary}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 
   if (isStacked) {
