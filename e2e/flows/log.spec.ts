@@ -65,7 +65,8 @@ test('the sticky day header opens the day summary', async ({ page }) => {
 });
 
 test('the list mounts under 60 of 12,000 rows while it loads older logs', async ({ page }) => {
-  await page.clock.setFixedTime('2027-01-09T12:00:00Z');
+  // The clock must keep running: FlashList renders ahead by the velocity it derives from Date.now().
+  await page.clock.setSystemTime('2027-01-09T12:00:00Z');
   await openPreview(page, '?demo=12000');
   await openTab(page, 'Log');
   await locateLogRows(page).first().waitFor();
