@@ -2,7 +2,7 @@ import type { CollectionName } from '../../domain/logbook';
 import { findById, removeById, upsertRecord, type Identified } from '../../domain/records';
 import type { KeyValueStorage } from '../types';
 import { getPageCountKey, getPageKey, type Slot } from './keys';
-import { writeValue } from './values';
+import { ValueTooLargeError, writeValue } from './values';
 
 const PAGE_SIZE = 50;
 
@@ -34,7 +34,8 @@ export class PagedCollection<T extends Identified> {
 
   /** Replaces the record with the same id, or appends `record`. */
   async saveRecord(record: T): Promise<void> {
-    const pageIndex = this.pageIndexById.get(record.id) ?? this.getAppendPageIndex();
+    const pageIndex = this.pageIndexById.get(record.id);
+    if (pageIndex === undefined) return this.appendRecord(record);
     await this.writePage(pageIndex, upsertRecord(this.pages[pageIndex] ?? [], record));
   }
 
@@ -58,18 +59,37 @@ export class PagedCollection<T extends Identified> {
   /** Writes `records` as the first contents of a collection in an inactive slot. */
   async initializeRecords(records: readonly T[]): Promise<void> {
     for (let startIndex = 0; startIndex < records.length; startIndex += PAGE_SIZE) {
-      const pageIndex = this.pages.length;
-      const page = records.slice(startIndex, startIndex + PAGE_SIZE);
-      await writeValue(this.storage, getPageKey(this.slot, this.name, pageIndex), page);
-      this.cachePage(pageIndex, page);
+      await this.appendUncountedPages(records.slice(startIndex, startIndex + PAGE_SIZE));
     }
     await this.writePageCount(this.pages.length);
   }
 
-  private getAppendPageIndex(): number {
-    const lastPage = this.pages[this.pages.length - 1];
-    const hasCapacity = lastPage !== undefined && lastPage.length < PAGE_SIZE;
-    return hasCapacity ? this.pages.length - 1 : this.pages.length;
+  /** Writes `records` as one page, or as several if one would exceed the value size limit. */
+  private async appendUncountedPages(records: readonly T[]): Promise<void> {
+    const pageIndex = this.pages.length;
+    try {
+      await writeValue(this.storage, getPageKey(this.slot, this.name, pageIndex), records);
+      this.cachePage(pageIndex, records);
+    } catch (error) {
+      if (!(error instanceof ValueTooLargeError) || records.length === 1) throw error;
+      const middleIndex = Math.ceil(records.length / 2);
+      await this.appendUncountedPages(records.slice(0, middleIndex));
+      await this.appendUncountedPages(records.slice(middleIndex));
+    }
+  }
+
+  /** Starts a new page if the last one is at `PAGE_SIZE` or at the value size limit. */
+  private async appendRecord(record: T): Promise<void> {
+    const lastPageIndex = this.pages.length - 1;
+    const lastPage = this.pages[lastPageIndex];
+    if (lastPage && lastPage.length < PAGE_SIZE) {
+      try {
+        return await this.writePage(lastPageIndex, [...lastPage, record]);
+      } catch (error) {
+        if (!(error instanceof ValueTooLargeError)) throw error;
+      }
+    }
+    await this.writePage(lastPageIndex + 1, [record]);
   }
 
   /** Writes a new page before its count, so that the count never includes a missing page. */

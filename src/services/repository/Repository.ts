@@ -3,7 +3,15 @@ import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import type { KeyValueStorage } from '../types';
 import { getOtherSlot, SCHEMA_VERSION_KEY, type Slot } from './keys';
 import { readStoredData, type StoredData } from './readStoredData';
-import { activateSlot, clearSlot, FIRST_SLOT, isFirstLaunch, readActiveSlot } from './slots';
+import {
+  activateSlot,
+  clearSlot,
+  FIRST_SLOT,
+  inferActiveSlot,
+  isFirstLaunch,
+  readActiveSlot,
+  tryClearSlot,
+} from './slots';
 import type { SlotWriter } from './SlotWriter';
 import { StorageReader, type ReadFailure } from './StorageReader';
 
@@ -18,6 +26,13 @@ type LoadResult = { status: 'loaded'; data: StoredData } | UnreadableData;
 /** Called inside the queue as soon as the slot has switched, so that no write sees stale memory. */
 type SwitchListener = (logbook: Logbook) => void;
 
+const INITIAL_DATA: StoredData = {
+  logbook: EMPTY_LOGBOOK,
+  preferences: DEFAULT_PREFERENCES,
+  liveBout: null,
+  liveSession: null,
+};
+
 const STORAGE_UNAVAILABLE: UnreadableData = {
   status: 'unreadable',
   failures: [{ subject: 'schemaVersion', key: SCHEMA_VERSION_KEY, cause: 'readFailed' }],
@@ -26,8 +41,9 @@ const STORAGE_UNAVAILABLE: UnreadableData = {
 
 /** The only owner of storage. Every operation runs in one serial queue. */
 export class Repository {
-  /** Null, which blocks writes, until a load has read every key. */
+  /** Null until a load has read every key or a slot has been activated. */
   private writer: SlotWriter | null = null;
+  private isFirstLaunch = false;
   private queueTail: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -38,17 +54,14 @@ export class Repository {
 
   /** Runs `task` with exclusive access to the active slot. */
   runWrite(task: (writer: SlotWriter) => Promise<void>): Promise<void> {
-    return this.enqueueTask(() => {
-      if (!this.writer) throw new Error('Writes are blocked until loadData() succeeds');
-      return task(this.writer);
-    });
+    return this.enqueueTask(async () => task(await this.getWriter()));
   }
 
   /** Atomically replaces every record and drops the live records. Keeps the preferences. */
   replaceLogbook(logbook: Logbook, onSwitch?: SwitchListener): Promise<void> {
     return this.enqueueTask(async () => {
       const writer = await this.switchSlot(logbook, onSwitch);
-      await this.tryClearSlot(getOtherSlot(writer.slot));
+      await tryClearSlot(this.storage, getOtherSlot(writer.slot));
     });
   }
 
@@ -63,17 +76,28 @@ export class Repository {
 
   private async openStorage(): Promise<LoadResult> {
     this.writer = null;
-    if (isFirstLaunch(await this.storage.getAllKeys())) {
-      await activateSlot(this.storage, FIRST_SLOT, EMPTY_LOGBOOK);
-    }
     const storedKeys = await this.storage.getAllKeys();
+    this.isFirstLaunch = isFirstLaunch(storedKeys);
+    if (this.isFirstLaunch) {
+      // The app also opens on a full disk. Each write then retries this and reports the error.
+      await this.getWriter().catch(() => undefined);
+      return { status: 'loaded', data: INITIAL_DATA };
+    }
+
     const { data, failures, writer } = await readStoredData(this.storage, storedKeys);
     if (failures.length > 0) {
       return { status: 'unreadable', failures, readableLogbook: data.logbook };
     }
     this.writer = writer;
-    await this.tryClearSlot(getOtherSlot(writer.slot));
+    await tryClearSlot(this.storage, getOtherSlot(writer.slot));
     return { status: 'loaded', data };
+  }
+
+  private async getWriter(): Promise<SlotWriter> {
+    if (this.writer) return this.writer;
+    if (!this.isFirstLaunch) throw new Error('Writes are blocked until loadData() succeeds');
+    this.writer = await activateSlot(this.storage, FIRST_SLOT, EMPTY_LOGBOOK);
+    return this.writer;
   }
 
   private async switchSlot(logbook: Logbook, onSwitch?: SwitchListener): Promise<SlotWriter> {
@@ -86,15 +110,8 @@ export class Repository {
   private async findActiveSlot(): Promise<Slot> {
     if (this.writer) return this.writer.slot;
     const storedKeys = await this.storage.getAllKeys();
-    return readActiveSlot(new StorageReader(this.storage, storedKeys), storedKeys);
-  }
-
-  private async tryClearSlot(inactiveSlot: Slot): Promise<void> {
-    try {
-      await clearSlot(this.storage, inactiveSlot);
-    } catch {
-      // Nothing reads the inactive slot, and the next launch or slot switch clears it again.
-    }
+    const slot = await readActiveSlot(new StorageReader(this.storage, storedKeys), storedKeys);
+    return slot ?? inferActiveSlot(this.storage, storedKeys);
   }
 
   private enqueueTask<T>(task: () => Promise<T>): Promise<T> {

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import type { CollectionName } from '../../domain/logbook';
 import type { Identified } from '../../domain/records';
 import type { KeyValueStorage } from '../types';
-import { getPageCountKey, getPageKey, type LiveRecordName, type Slot } from './keys';
+import {
+  getPageCountKey,
+  getPageIndexes,
+  getPageKey,
+  type LiveRecordName,
+  type Slot,
+} from './keys';
 
 type Subject = CollectionName | LiveRecordName | 'preferences' | 'schemaVersion';
 
@@ -50,17 +56,23 @@ export class StorageReader {
   /** Resolves to the pages of a collection. An unreadable page is empty in the result. */
   async readPages<T extends Identified>(slot: Slot, name: CollectionName): Promise<T[][]> {
     const countKey = getPageCountKey(slot, name);
-    const pageKeyCount = this.storedKeys.filter((key) => key.startsWith(`${countKey}/`)).length;
-    // An interrupted append leaves at most one page beyond the count.
-    const minPageCount = Math.max(0, pageKeyCount - 1);
-    const countSchema = z.int().min(minPageCount).max(this.storedKeys.length);
-    const pageCount = (await this.readRequired(name, countKey, countSchema)) ?? pageKeyCount;
+    const countSchema = z.int().min(0).max(this.storedKeys.length);
+    const pageCount = await this.readRequired(name, countKey, countSchema);
 
+    const lastPageIndex = Math.max(-1, ...getPageIndexes(this.storedKeys, slot, name));
+    const readCount = Math.max(pageCount ?? 0, lastPageIndex + 1);
     const pageSchema = z.custom<T[]>(isPage);
-    const pageReads = Array.from({ length: pageCount }, (_, pageIndex) =>
+    const pageReads = Array.from({ length: readCount }, (_, pageIndex) =>
       this.readRequired(name, getPageKey(slot, name, pageIndex), pageSchema),
     );
-    return (await Promise.all(pageReads)).map((page) => page ?? []);
+    const pages = (await Promise.all(pageReads)).map((page) => page ?? []);
+    if (pageCount === null) return pages;
+
+    // An interrupted append leaves one record beyond the count, and its save was not acknowledged.
+    const uncountedRecords = pages.slice(pageCount).flat();
+    if (uncountedRecords.length <= 1) return pages.slice(0, pageCount);
+    this.recordFailure({ subject: name, key: countKey, cause: 'invalid' });
+    return pages;
   }
 
   recordFailure(failure: ReadFailure): null {

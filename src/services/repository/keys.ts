@@ -20,6 +20,19 @@ export function getPageKey(slot: Slot, name: CollectionName, pageIndex: number):
   return `${slot}/${name}/${pageIndex}`;
 }
 
+/** Returns the index of each page of the collection `name` that `keys` includes. */
+export function getPageIndexes(
+  keys: readonly string[],
+  slot: Slot,
+  name: CollectionName,
+): number[] {
+  const prefix = `${slot}/${name}/`;
+  return keys
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => Number(key.slice(prefix.length)))
+    .filter(Number.isInteger);
+}
+
 export function getLiveRecordKey(slot: Slot, name: LiveRecordName): string {
   return `${slot}/${name}`;
 }

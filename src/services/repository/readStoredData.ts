@@ -8,7 +8,7 @@ import { liveSessionSchema, type LiveSession } from '../../domain/training/liveS
 import type { Template } from '../../domain/training/template';
 import type { KeyValueStorage } from '../types';
 import { getLiveRecordKey, PREFERENCES_KEY } from './keys';
-import { readActiveSlot } from './slots';
+import { inferActiveSlot, readActiveSlot } from './slots';
 import { SlotWriter } from './SlotWriter';
 import { StorageReader, type ReadFailure } from './StorageReader';
 
@@ -32,7 +32,8 @@ export async function readStoredData(
   storedKeys: readonly string[],
 ): Promise<ReadResult> {
   const reader = new StorageReader(storage, storedKeys);
-  const slot = await readActiveSlot(reader, storedKeys);
+  const slot =
+    (await readActiveSlot(reader, storedKeys)) ?? (await inferActiveSlot(storage, storedKeys));
   const boutKey = getLiveRecordKey(slot, 'liveBout');
   const sessionKey = getLiveRecordKey(slot, 'liveSession');
 
