@@ -22,15 +22,21 @@ const boundaryZones = [
     message: 'The release must build without development code.',
   },
   {
-    target: ['./src/App.tsx', './src/!(services)/**', './src/services/repository'],
+    target: ['./src/*', './src/!(services)/**', './src/services/*', './src/services/!(device)/**'],
     from: './src/services/device',
     message: 'Only entry points import device adapters. Use useServices().',
   },
   {
     target: ['./src/components/ui', './src/components/layout'],
-    from: ['./src/domain', './src/store', './src/hooks', './src/components/common'],
+    from: ['./src/{domain,services,store,hooks}/**', './src/components/!(ui|layout)/**'],
     message: 'UI primitives must not depend on stores or fencing rules.',
   },
+  {
+    target: ['./src/theme', './src/i18n'],
+    from: LAYERS.filter((layer) => layer !== 'domain').map((layer) => `./src/${layer}`),
+    message: 'The theme and the catalogue may import only the domain.',
+  },
+  { target: './src', from: './src/App.tsx', message: 'Only entry points import App.' },
   {
     target: './src/domain',
     from: ['./src/theme', './src/i18n'],
@@ -47,9 +53,33 @@ const restrictedImports = [
   },
 ];
 
+const deviceModuleImports = [
+  { name: '@react-native-async-storage/async-storage' },
+  { name: '@react-native-community/datetimepicker' },
+  { name: 'expo-audio' },
+  { name: 'expo-clipboard' },
+  { name: 'expo-crypto' },
+  { name: 'expo-haptics' },
+  { name: 'expo-keep-awake' },
+  { name: 'expo-localization' },
+  { name: 'react-native', importNames: ['Share', 'Vibration'] },
+].map((path) => ({ ...path, message: 'Only services/device imports this. Use useServices().' }));
+
+const systemClockRule = {
+  selector: [
+    'MemberExpression[object.name="Date"][property.name="now"]',
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+  ].join(', '),
+  message: 'Use the clock service, or take the time as a parameter.',
+};
+
 const themeTokenRules = [
   {
-    selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
+    selector: [
+      'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
+      'TemplateElement[value.raw=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+      'CallExpression[callee.object.name="StyleSheet"] Property[key.name=/color$/i] > Literal[value!="transparent"]',
+    ].join(', '),
     message: 'Use a colour token from the theme.',
   },
   {
@@ -105,26 +135,36 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
-      'no-restricted-imports': ['error', { paths: restrictedImports }],
+      'no-restricted-imports': ['error', { paths: [...restrictedImports, ...deviceModuleImports] }],
       'no-restricted-properties': [
         'error',
         ...apisMissingFromHermes,
         { property: 'localeCompare', message: 'It builds a collator per call. Use compareText.' },
       ],
-      'no-restricted-syntax': ['error', ...themeTokenRules],
+      'no-restricted-syntax': ['error', ...themeTokenRules, systemClockRule],
     },
   },
   {
-    files: ['src/domain/**/*.ts'],
+    files: ['src/domain/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
           paths: restrictedImports,
-          patterns: [{ regex: '^@?(react|expo)', message: 'The domain is plain TypeScript.' }],
+          patterns: [
+            {
+              regex: '^(?!\\.|date-fns|fflate$|js-base64$|zod$)',
+              message: 'The domain imports no package except date-fns, fflate, js-base64 and zod.',
+            },
+          ],
         },
       ],
     },
+  },
+  {
+    files: ['src/services/device/**'],
+    rules: { 'no-restricted-imports': 'off', 'no-restricted-syntax': 'off' },
   },
   {
     files: ['src/theme/**'],
