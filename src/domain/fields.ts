@@ -18,10 +18,16 @@ export function toTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
+/** An offset can move a timestamp into a year that `toISOString` writes with a sign and six digits. */
+function hasFourDigitYear(timestamp: string): boolean {
+  return timestamp.length === 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+}
+
 /** Outputs UTC with milliseconds, so stored timestamps sort and compare as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((timestamp) => toTimestamp(Date.parse(timestamp)));
+  .transform((timestamp) => toTimestamp(Date.parse(timestamp)))
+  .refine(hasFourDigitYear);
 
 export function createIntegerSchema({ min, max }: Range): z.ZodInt {
   return z.int().min(min).max(max);

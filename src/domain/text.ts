@@ -1,7 +1,7 @@
 import { memoizeFunction } from './memoize';
 
-// Soft hyphen, zero-width space, direction marks and word joiner: invisible in pasted text.
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+// Soft hyphen, zero-width spaces, direction marks and word joiner: invisible in pasted text.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const APOSTROPHES = /[\u2018\u2019\u02BC\u2032`\u00B4]/g;
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 
@@ -23,6 +23,16 @@ const collator = new Intl.Collator('en', { numeric: true });
 /** Returns `text` as one trimmed NFC line with single spaces. */
 export function normalizeLine(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Counts code points, as the schemas' length limits do. `text.length` counts UTF-16 units. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Keeps at most `maxLength` code points, without trailing white space. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }
 
 function foldText(text: string): string {

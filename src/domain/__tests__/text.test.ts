@@ -5,6 +5,7 @@ describe('normalizeLine', () => {
     ['outer and repeated spaces', '  Salle   Verte ', 'Salle Verte'],
     ['a no-break space and a line break', 'Salle\u00A0Verte\r\n', 'Salle Verte'],
     ['a byte order mark and direction marks', '\uFEFF\u202AMoreau\u202C', 'Moreau'],
+    ['a zero-width no-break space inside a word', 'Mor\uFEFFeau', 'Moreau'],
     ['a decomposed accent', 'Kova\u0301cs', 'Kovács'],
   ])('normalises %s', (_description, text, expected) => {
     expect(normalizeLine(text)).toBe(expected);

@@ -4,7 +4,15 @@ import { gearItemSchema } from '../gear/gearItem';
 import type { BoutLog, TrainingLog } from '../log/log';
 import type { Opponent } from '../opponent/opponent';
 import type { Identified } from '../records';
-import { templateSchema, type Template } from '../training/template';
+import { truncateText } from '../text';
+import {
+  MAX_SEGMENT_COUNT,
+  MAX_SEGMENT_LABEL_LENGTH,
+  segmentSchema,
+  templateSchema,
+  type Template,
+} from '../training/template';
+import { DEFAULT_SEGMENT_SECONDS } from '../training/templateDraft';
 
 export const BACKUP_SCHEMA_VERSION = 1;
 
@@ -31,9 +39,17 @@ function hasUniqueIds(records: readonly Identified[]): boolean {
   return new Set(records.map((record) => record.id)).size === records.length;
 }
 
-export const backupTemplateSchema = templateSchema.extend({
-  segments: templateSchema.shape.segments.refine(hasUniqueIds),
-});
+/** A session needs at least one segment. The added one is labelled with the template's name. */
+function addSegmentIfEmpty(template: Template): Template {
+  if (template.segments.length > 0) return template;
+  const label = truncateText(template.name, MAX_SEGMENT_LABEL_LENGTH);
+  const seconds = DEFAULT_SEGMENT_SECONDS.work;
+  return { ...template, segments: [{ id: template.id, label, seconds, kind: 'work' }] };
+}
+
+export const backupTemplateSchema = templateSchema
+  .extend({ segments: z.array(segmentSchema).max(MAX_SEGMENT_COUNT).refine(hasUniqueIds) })
+  .transform(addSegmentIfEmpty);
 
 export const backupGearItemSchema = gearItemSchema.omit({ unloggedUsageCount: true }).extend({
   maintenance: gearItemSchema.shape.maintenance.refine(hasUniqueIds),

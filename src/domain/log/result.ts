@@ -38,8 +38,9 @@ export function calculateBoutTotals(logs: readonly Log[]): BoutTotals {
     const result = getBoutResult(log);
     if (result === null) continue;
     resultCounts[result] += 1;
-    touchesScored += log.myScore ?? 0;
-    touchesReceived += log.oppScore ?? 0;
+    if (log.myScore === null || log.oppScore === null) continue;
+    touchesScored += log.myScore;
+    touchesReceived += log.oppScore;
   }
   return {
     boutCount: resultCounts.win + resultCounts.loss + resultCounts.draw,

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from '../fields';
+import { countCharacters } from '../text';
 import type { Opponent } from './opponent';
 
 const PARAGRAPH_SEPARATOR = '\n\n';
@@ -19,7 +20,7 @@ function joinNotes(targetNote: string | null, sourceNote: string | null): string
   const newParagraphs = sourceNote
     .split(PARAGRAPH_SEPARATOR)
     .filter((paragraph) => !targetParagraphs.includes(paragraph));
-  return [targetNote, ...newParagraphs].join(PARAGRAPH_SEPARATOR);
+  return [targetNote, ...newParagraphs].join(PARAGRAPH_SEPARATOR).trimEnd();
 }
 
 /** Combines two records of one fencer under the id and name of `target`. */
@@ -28,6 +29,6 @@ export function planMerge(source: Opponent, target: Opponent): MergePlan {
   return {
     mergedOpponent: { ...target, hand: target.hand ?? source.hand, scoutingNote },
     hasHandConflict: source.hand !== null && target.hand !== null && source.hand !== target.hand,
-    excessNoteLength: Math.max(0, (scoutingNote?.length ?? 0) - MAX_NOTE_LENGTH),
+    excessNoteLength: Math.max(0, countCharacters(scoutingNote ?? '') - MAX_NOTE_LENGTH),
   };
 }

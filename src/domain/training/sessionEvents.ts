@@ -2,6 +2,7 @@ import { MS_PER_SECOND } from '../timer';
 import {
   getSegmentEndMs,
   getSessionElapsedMs,
+  getSessionState,
   isSessionExpired,
   type LiveSession,
 } from './liveSession';
@@ -15,7 +16,8 @@ export function detectSessionEvent(
   previous: LiveSession | null,
   current: LiveSession,
 ): SessionEvent | null {
-  if (!previous) return 'started';
+  // Undoing a restore also sets a session where there was none, and it may be paused or ended.
+  if (!previous) return getSessionState(current) === 'running' ? 'started' : null;
   if (current.isEnded && !previous.isEnded) {
     return isSessionExpired(current) ? 'expired' : 'finishedEarly';
   }

@@ -1,5 +1,5 @@
 import type { Log } from '../log/log';
-import { compareText, getMatchKey } from '../text';
+import { compareText, getMatchKey, truncateText } from '../text';
 import {
   MAX_TEMPLATE_NAME_LENGTH,
   TEMPLATE_TYPES,
@@ -8,7 +8,6 @@ import {
 } from './template';
 
 const COPY_SUFFIX = / \(\d{1,2}\)$/;
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 interface TemplateGroup {
   type: TemplateType;
@@ -46,10 +45,7 @@ export function createCopyName(name: string, templates: readonly Template[]): st
   const baseName = name.replace(COPY_SUFFIX, '');
   for (let copyNumber = 2; ; copyNumber++) {
     const suffix = ` (${copyNumber})`;
-    const prefix = baseName
-      .slice(0, MAX_TEMPLATE_NAME_LENGTH - suffix.length)
-      .replace(TRAILING_HIGH_SURROGATE, '');
-    const copyName = prefix.trimEnd() + suffix;
+    const copyName = truncateText(baseName, MAX_TEMPLATE_NAME_LENGTH - suffix.length) + suffix;
     if (!usedKeys.has(getMatchKey(copyName))) return copyName;
   }
 }

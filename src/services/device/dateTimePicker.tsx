@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { CalendarSettings, DateTimePicker, InlinePickerProps } from '../types';
 
+// The default range of Android's dialog. A stored timestamp must have a four-digit year.
+const MIN_DATE = new Date(1900, 0, 1);
+const MAX_DATE = new Date(2100, 11, 31, 23, 59);
+
 function IosPicker({ mode, value, isDark, onChange }: InlinePickerProps): ReactElement {
   return (
     <NativePicker
       mode={mode}
       value={value}
+      minimumDate={MIN_DATE}
+      maximumDate={MAX_DATE}
       display="spinner"
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(_event, date) => onChange(date)}

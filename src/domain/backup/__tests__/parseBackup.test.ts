@@ -61,6 +61,16 @@ describe('tolerated records', () => {
     expect(logbook.logs.map((log) => log.id)).toEqual(['newer', '2']);
   });
 
+  it('gives a template without segments one that has its name', async () => {
+    const name = 'Advance, retreat, lunge and recovery';
+
+    const { logbook } = await parseFields({ templates: [buildTemplate({ name, segments: [] })] });
+
+    expect(logbook.templates[0]?.segments).toMatchObject([
+      { label: 'Advance, retreat, lunge and re', seconds: 30, kind: 'work' },
+    ]);
+  });
+
   it('reads a date-only maintenance date as local noon', async () => {
     const gear = [{ ...MASK, maintenance: [{ ...CLEANING, date: '2026-12-01' }] }];
 
@@ -191,6 +201,8 @@ describe('refused backups', () => {
     ['logs', 'myScore', buildBoutLog({ myScore: 99 })],
     ['logs', 'durationMin', buildBoutLog({ durationMin: 0 })],
     ['logs', 'startedAt', buildBoutLog({ startedAt: '2026-02-30T10:00:00Z' })],
+    ['logs', 'startedAt', buildBoutLog({ startedAt: '9999-12-31T23:00:00-05:00' })],
+    ['logs', 'startedAt', buildBoutLog({ startedAt: '0000-01-01T00:00:00+01:00' })],
     ['logs', 'kind', { ...buildBoutLog(), kind: 'lesson' }],
     ['logs', 'touches', { ...buildBoutLog(), touches: [{ seq: 1, side: 'left', clockMs: 0 }] }],
     ['templates', 'segments', buildTemplate({ segments: Array(2).fill(buildSegment()) })],

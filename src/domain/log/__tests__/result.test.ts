@@ -48,6 +48,12 @@ describe('calculateBoutTotals', () => {
     expect(calculateBoutTotals([log])).toMatchObject({ boutCount: 0, differential: 0 });
   });
 
+  it('adds no touches for a bout with a winner and only one score', () => {
+    const bout = buildBoutLog({ myScore: 5, oppScore: null, winner: 'me' });
+
+    expect(calculateBoutTotals([bout])).toMatchObject({ winCount: 1, differential: 0 });
+  });
+
   it('counts a win on priority without adding a touch', () => {
     const bout = buildBoutLog({ ...DRAW, winner: 'me', winReason: 'priority' });
 

@@ -44,6 +44,7 @@ describe('planMerge', () => {
     ['Fast', 'Tall', 'Tall\n\nFast'],
     ['Fast', 'Fast', 'Fast'],
     ['Fast', 'Tall\n\nFast', 'Tall\n\nFast'],
+    ['Fast \n\nTall', 'Tall', 'Tall\n\nFast'],
     ['fast', 'Not fast', 'Not fast\n\nfast'],
   ])('joins the scouting notes %j and %j to %j', (sourceNote, targetNote, expected) => {
     expect(planNoteMerge(sourceNote, targetNote).mergedOpponent.scoutingNote).toBe(expected);
@@ -57,5 +58,9 @@ describe('planMerge', () => {
     const plan = planNoteMerge('a'.repeat(sourceLength), 'b'.repeat(500));
 
     expect(plan.excessNoteLength).toBe(expected);
+  });
+
+  it('counts a surrogate pair as one character', () => {
+    expect(planNoteMerge('🤺'.repeat(600), null).excessNoteLength).toBe(0);
   });
 });

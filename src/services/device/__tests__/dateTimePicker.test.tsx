@@ -71,6 +71,17 @@ describe('on iOS', () => {
     expect(onChange).toHaveBeenCalledWith(SELECTED_TIME);
   });
 
+  it('offers the years from 1900 to 2100', () => {
+    const { Picker } = createPicker('ios');
+
+    render(<Picker mode="date" value={INITIAL_VALUE} isDark onChange={jest.fn()} />);
+
+    expect(screen.root.props).toMatchObject({
+      minimumDate: new Date('1900-01-01T00:00'),
+      maximumDate: new Date('2100-12-31T23:59'),
+    });
+  });
+
   it("follows the app's theme", () => {
     const { Picker } = createPicker('ios');
 
