@@ -1,11 +1,10 @@
 import { EMPTY_LOGBOOK, type Logbook } from '../../domain/logbook';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import type { KeyValueStorage } from '../types';
-import { getOtherSlot, SCHEMA_VERSION_KEY, type Slot } from './keys';
+import { filterUnusedKeys, getOtherSlot, SCHEMA_VERSION_KEY, type Slot } from './keys';
 import { readStoredData, type StoredData } from './readStoredData';
 import {
   activateSlot,
-  clearSlot,
   FIRST_SLOT,
   inferActiveSlot,
   isFirstLaunch,
@@ -14,6 +13,7 @@ import {
 } from './slots';
 import type { SlotWriter } from './SlotWriter';
 import { StorageReader, type ReadFailure } from './StorageReader';
+import { removeKeys } from './values';
 
 export interface UnreadableData {
   status: 'unreadable';
@@ -69,8 +69,9 @@ export class Repository {
   deleteAllData(onSwitch?: SwitchListener): Promise<void> {
     return this.enqueueTask(async () => {
       const writer = await this.switchSlot(EMPTY_LOGBOOK, onSwitch);
+      const storedKeys = await this.storage.getAllKeys();
+      await removeKeys(this.storage, filterUnusedKeys(storedKeys, writer.slot));
       await writer.savePreferences(DEFAULT_PREFERENCES);
-      await clearSlot(this.storage, getOtherSlot(writer.slot));
     });
   }
 

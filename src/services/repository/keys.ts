@@ -40,3 +40,9 @@ export function getLiveRecordKey(slot: Slot, name: LiveRecordName): string {
 export function filterSlotKeys(keys: readonly string[], slot: Slot): string[] {
   return keys.filter((key) => key.startsWith(`${slot}/`));
 }
+
+/** Returns the keys that a launch does not read while `activeSlot` is active. */
+export function filterUnusedKeys(keys: readonly string[], activeSlot: Slot): string[] {
+  const usedKeys = [SCHEMA_VERSION_KEY, PREFERENCES_KEY, ...filterSlotKeys(keys, activeSlot)];
+  return keys.filter((key) => !usedKeys.includes(key));
+}

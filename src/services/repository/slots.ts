@@ -62,7 +62,7 @@ export async function inferActiveSlot(
   return countKeys('b') > countKeys('a') ? 'b' : 'a';
 }
 
-export async function clearSlot(storage: KeyValueStorage, slot: Slot): Promise<void> {
+async function clearSlot(storage: KeyValueStorage, slot: Slot): Promise<void> {
   await removeKeys(storage, filterSlotKeys(await storage.getAllKeys(), slot));
 }
 

@@ -232,6 +232,24 @@ describe('slot switch', () => {
     expect(await storage.getAllKeys()).not.toContain('a/logs/0');
   });
 
+  it('removes a key outside the slots when deleting all data', async () => {
+    const { repository, storage } = await loadRepository();
+    storage.values.set('keyOfNewerVersion', '[]');
+
+    await repository.deleteAllData();
+
+    expect(await storage.getAllKeys()).not.toContain('keyOfNewerVersion');
+  });
+
+  it('deletes all data with free space for only four page counts', async () => {
+    const { repository, storage } = await loadRepository(
+      await buildStorage({ logs: buildBoutLogs(60) }),
+    );
+    storage.capacityBytes = [...storage.values.values()].join('').length + 4 * 1_025;
+
+    await expect(repository.deleteAllData()).resolves.toBeUndefined();
+  });
+
   it('leaves no page after deleting all data', async () => {
     const { repository, storage } = await loadRepository(
       await buildStorage({ logs: buildBoutLogs(60) }),
