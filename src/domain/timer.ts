@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MS_PER_SECOND = 1_000;
 export const MS_PER_MINUTE = 60_000;
+export const SECONDS_PER_MINUTE = 60;
 
 /** A running timer is stored this often, which bounds the time that a terminated process loses. */
 export const CHECKPOINT_INTERVAL_MS = 2_000;

@@ -15,7 +15,7 @@ import { useServices } from './useServices';
 import { useTodayMs } from './useTodayMs';
 
 const EMPTY_SCORE: EnteredScore = { myScore: null, oppScore: null, winner: null };
-const CLUB_NIGHT_SETTINGS = { stage: 'training_bout', target: 5 } as const;
+const DEFAULT_SETTINGS = { stage: 'training_bout', target: 5 } as const;
 
 interface ResultEntry {
   settings: ResultSettings;
@@ -46,7 +46,7 @@ export function useResultEntry(
     const weapon = getDefaultWeapon(stores);
     return (
       initialValues ??
-      inferResultSettings(getLogsOfDay(logs, todayMs)) ?? { weapon, ...CLUB_NIGHT_SETTINGS }
+      inferResultSettings(getLogsOfDay(logs, todayMs)) ?? { weapon, ...DEFAULT_SETTINGS }
     );
   }
 
@@ -63,8 +63,8 @@ export function useResultEntry(
 
   function changeSettings(newSettings: ResultSettings): void {
     setSettings(newSettings);
-    if (Math.max(score.myScore ?? 0, score.oppScore ?? 0) > newSettings.target)
-      setScore(EMPTY_SCORE);
+    const leadingScore = Math.max(score.myScore ?? 0, score.oppScore ?? 0);
+    if (leadingScore > newSettings.target) setScore(EMPTY_SCORE);
   }
 
   async function saveResult(): Promise<boolean> {

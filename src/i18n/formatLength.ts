@@ -1,7 +1,6 @@
+import { SECONDS_PER_MINUTE } from '../domain/timer';
 import { formatMinutes } from './formatNumber';
 import { i18n } from './index';
-
-const SECONDS_PER_MINUTE = 60;
 
 /** "45 s" below one minute, otherwise the nearest minute: "12 min". */
 export function formatLength(seconds: number): string {

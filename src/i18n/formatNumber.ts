@@ -1,6 +1,6 @@
+import { SECONDS_PER_MINUTE } from '../domain/timer';
 import { i18n } from './index';
 
-const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
 const countFormat = new Intl.NumberFormat('en-GB');

@@ -1,4 +1,5 @@
 import type { GearItem } from '../domain/gear/gearItem';
+import { getLogsWithItem } from '../domain/gear/history';
 import { runAction, type ActionContext } from './actionContext';
 import { updateLogs } from './updateLogs';
 
@@ -20,9 +21,10 @@ export function createGearActions(context: ActionContext): GearActions {
     deleteGearItem: (itemId) =>
       runAction(context, async (writer) => {
         const { logs } = logbook.getState();
-        const unlinkedLogs = logs
-          .filter((log) => log.gearIds.includes(itemId))
-          .map((log) => ({ ...log, gearIds: log.gearIds.filter((id) => id !== itemId) }));
+        const unlinkedLogs = getLogsWithItem(logs, itemId).map((log) => ({
+          ...log,
+          gearIds: log.gearIds.filter((id) => id !== itemId),
+        }));
         await updateLogs(writer, logbook, unlinkedLogs);
         await writer.gear.deleteRecord(itemId);
         logbook.setState({ gear: writer.gear.getRecords() });

@@ -93,8 +93,9 @@ export class FakeStorage implements KeyValueStorage {
 
   private applyMutation(mutate: () => void): void {
     const mutationIndex = this.mutationCount++;
-    if (this.shouldFail(mutationIndex))
+    if (this.shouldFail(mutationIndex)) {
       throw new Error(`Injected fault at mutation ${mutationIndex}`);
+    }
     mutate();
   }
 

@@ -7,8 +7,9 @@ export async function launchStore(storage = new FakeStorage(), serviceOverrides 
   const services = { ...createFakeServices(storage), ...serviceOverrides };
   const onWriteError = jest.fn();
   const result = await loadAppStore(services, onWriteError);
-  if (result.status !== 'loaded')
+  if (result.status !== 'loaded') {
     throw new Error(`Launch failed: ${JSON.stringify(result.failures)}`);
+  }
   return { ...result, services, storage, onWriteError, getLogbook: result.stores.logbook.getState };
 }
 

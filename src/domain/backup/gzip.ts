@@ -40,7 +40,7 @@ export async function compressText(
   const outputChunks: Uint8Array[] = [];
   let inputByteCount = 0;
   const gzip = new Gzip({ mtime: 0 }, (chunk) => outputChunks.push(chunk));
-  // The encoder holds back half of a surrogate pair until the next chunk completes it.
+  // The encoder buffers half of a surrogate pair until the next chunk completes it.
   const encoder = new EncodeUTF8((chunk, isFinal) => {
     inputByteCount += chunk.length;
     gzip.push(chunk, isFinal);

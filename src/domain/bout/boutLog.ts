@@ -1,17 +1,14 @@
+import { decideByPriority, decideByWithdrawal, type Decision } from '../log/decision';
 import { createBoutLog, roundToLogMinutes } from '../log/draft';
 import type { BoutLog } from '../log/log';
 import { FORMAT_RULES } from './format';
 import type { LiveBout } from './liveBout';
 import { getFencedMs } from './period';
-import { calculateScore, getOtherFencer, isScoreLevel } from './touch';
+import { calculateScore, isScoreLevel } from './touch';
 
-function getWinnerFields(bout: LiveBout): Pick<BoutLog, 'winner' | 'winReason'> {
-  const withdrawnFencer = bout.manualEnd?.withdrawnFencer;
-  if (withdrawnFencer) return { winner: getOtherFencer(withdrawnFencer), winReason: 'withdrawal' };
-  if (bout.priority && isScoreLevel(bout.touches)) {
-    return { winner: bout.priority, winReason: 'priority' };
-  }
-  return { winner: null, winReason: null };
+function getDecision({ manualEnd, priority, touches }: LiveBout): Decision {
+  if (manualEnd?.withdrawnFencer) return decideByWithdrawal(manualEnd.withdrawnFencer);
+  return decideByPriority(isScoreLevel(touches) ? priority : null);
 }
 
 /** Returns the log of an ended bout. Saving resolves `bout.opponentName` to its `opponentId`. */
@@ -25,7 +22,7 @@ export function convertBoutToLog(bout: LiveBout): BoutLog {
   });
   return {
     ...emptyLog,
-    ...getWinnerFields(bout),
+    ...getDecision(bout),
     stage: FORMAT_RULES[bout.format].stage,
     myScore: score.me,
     oppScore: score.opp,

@@ -16,7 +16,7 @@ export interface DaySummary {
   trainingMinutes: number;
 }
 
-/** Bouts without a result are left out. Each group keeps the order of `dayLogs`. */
+/** Bouts without a result are excluded. Each group keeps the order of `dayLogs`. */
 export function summarizeDay(dayLogs: readonly Log[]): DaySummary {
   const trainingLogs = dayLogs.filter((log) => log.kind === 'training');
   const decidedBouts = dayLogs

@@ -93,7 +93,7 @@ export function getSegmentElapsedMs(session: LiveSession, nowMs: number): number
   return getSessionElapsedMs(session, nowMs) - session.segmentStartMs;
 }
 
-/** True if the last segment ran out. False if the session is open or was finished early. */
+/** True if the last segment expired. False if the session is open or was finished early. */
 export function isSessionExpired(session: LiveSession): boolean {
   return session.isEnded && session.timer.accumulatedMs >= getSegmentEndMs(session);
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { SECONDS_PER_MINUTE } from '../timer';
 import { parseTypedInteger } from '../typedInteger';
 import { SEGMENT_SECONDS_RANGE, segmentSchema } from './template';
 
-const SECONDS_PER_MINUTE = 60;
 const STEP_SECONDS = { upToOneMinute: 5, aboveOneMinute: 15 };
 
 export interface DurationText {

@@ -49,7 +49,7 @@ describe('encodeCompactBackup', () => {
 });
 
 describe('gzip', () => {
-  it('keeps emoji that straddle chunk boundaries', async () => {
+  it('keeps emoji that span chunk boundaries', async () => {
     const text = generateEmojiText(150_000);
 
     const gzipBytes = await compressText(text, ignoreProgress);
@@ -99,7 +99,7 @@ describe('reading compact parts', () => {
     expect(backup.logbook).toEqual(LINKED_LOGBOOK);
   });
 
-  it('names a part that is cut off', async () => {
+  it('names a truncated part', async () => {
     expect(await readProblem(second.slice(0, -20) + third)).toEqual({
       code: 'truncatedPart',
       partNumber: 2,

@@ -4,7 +4,7 @@ import { readCompleteBackup, readProblem } from '../../../../test/support/backup
 const JSON_TEXT = buildBackupText();
 const PRETTY_TEXT = JSON.stringify(JSON.parse(JSON_TEXT), null, 2);
 
-function curlQuotes(text: string): string {
+function convertToCurlyQuotes(text: string): string {
   return text.replace(/(?<=[{[,:])"/g, '“').replaceAll('"', '”');
 }
 
@@ -21,7 +21,7 @@ describe('plain backup text', () => {
     ['a code fence', `\`\`\`json\n${JSON_TEXT}\n\`\`\``],
     ['text around it', `My backup:\n\n${JSON_TEXT}\n\nSent from my phone`],
     ['braces in the text around it', `Backup {old phone}: ${JSON_TEXT} {end}`],
-    ['curly quotes', curlQuotes(JSON_TEXT)],
+    ['curly quotes', convertToCurlyQuotes(JSON_TEXT)],
     ['one curly quote', JSON_TEXT.replace('"logs"', '"logs”')],
     ['no-break spaces as indentation', PRETTY_TEXT.replaceAll('  ', '\u00A0 ')],
     ['no-break spaces between words', JSON_TEXT.replaceAll(' ', '\u00A0')],
@@ -30,7 +30,7 @@ describe('plain backup text', () => {
     ['lines wrapped at column 998', wrapAtColumn(JSON_TEXT, 998)],
     ['line breaks in place of spaces', JSON_TEXT.replaceAll(' ', '\n')],
     ['line breaks after spaces', JSON_TEXT.replaceAll(' ', ' \n')],
-    ['curly quotes and wrapped lines', wrapAtColumn(curlQuotes(JSON_TEXT), 72)],
+    ['curly quotes and wrapped lines', wrapAtColumn(convertToCurlyQuotes(JSON_TEXT), 72)],
   ])('restores with %s', async (_change, text) => {
     const backup = await readCompleteBackup(text);
 

@@ -149,7 +149,7 @@ describe('opponents with matching names', () => {
     });
   });
 
-  it('refuses them if their scouting notes do not fit together', async () => {
+  it('refuses them if their scouting notes together exceed the length limit', async () => {
     const opponentsWithLongNotes = ['a', 'b'].map((letter) =>
       buildOpponent({ scoutingNote: letter.repeat(600) }),
     );

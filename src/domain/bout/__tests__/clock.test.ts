@@ -47,7 +47,7 @@ describe.each(['practice', 'pool', 'elimination'] as const)('corrections in %s',
     expect(readClockMs(bout)).toBe(expectedMs);
   });
 
-  it('reopens an expired period when time is put back', () => {
+  it('reopens an expired period when the clock is corrected', () => {
     const bout = playBout(expiredBout, [{ type: 'correctClock', remainingMs: 3_000 }]);
 
     expect(getBoutState(bout)).toBe('paused');

@@ -65,7 +65,7 @@ describe('priority', () => {
     expect(readClockMs(extraTimeBout)).toBe(60_000);
   });
 
-  it('can change hands without resetting the minute', () => {
+  it('can be reassigned without resetting the minute', () => {
     const bout = playBout(extraTimeBout, [
       ...runClock(5_000),
       { type: 'setPriority', fencer: 'me' },
@@ -89,7 +89,7 @@ describe('priority', () => {
     expect(getEndReason(playBout(extraTimeBout, runClock(60_000)))).toBe('priority');
   });
 
-  it('yields to a touch at the buzzer of the extra minute', () => {
+  it('is overridden by a touch at the buzzer of the extra minute', () => {
     const bout = playBout(extraTimeBout, [
       ...runClock(60_000),
       { type: 'buzzerTouch', side: 'me' },

@@ -17,7 +17,7 @@ describe('formats', () => {
     expect(buildBout({ format })).toMatchObject(expectedFields);
   });
 
-  it('gives a pool bout one period whatever the setup says', () => {
+  it('gives a pool bout one period regardless of periodCount', () => {
     expect(buildBout({ format: 'pool', periodCount: 3 }).periodCount).toBe(1);
   });
 });
@@ -45,7 +45,7 @@ describe('breaks', () => {
     expect(readClockMs(bout)).toBe(180_000);
   });
 
-  it('never starts the next period by itself', () => {
+  it('never starts the next period automatically', () => {
     const bout = playBout(eliminationBout, [{ waitMs: 3_600_000 }]);
 
     expect(getBoutState(bout)).toBe('paused');

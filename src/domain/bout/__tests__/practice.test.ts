@@ -89,7 +89,7 @@ describe('ending', () => {
     expect(getBoutState(bout)).toBe('paused');
   });
 
-  it('does not resume after time has run out', () => {
+  it('does not resume after time has expired', () => {
     const bout = playBout(buildBout(), [{ waitMs: 180_000 }, { type: 'resume' }]);
 
     expect(getBoutState(bout)).toBe('ended');

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { buildBoutLogs } from '../../../../test/builders/insights';
-import { buildBoutLog, buildTrainingLog } from '../../../../test/builders/records';
+import { buildBoutLog, buildBoutLogs, buildTrainingLog } from '../../../../test/builders/records';
 import { WEAPONS } from '../../fields';
 import { calculateWeaponShares } from '../weaponShares';
 

@@ -2,7 +2,7 @@ import { buildSession } from '../../../../test/builders/training';
 import { createSessionDraft } from '../sessionDraft';
 
 describe('createSessionDraft', () => {
-  it('carries the log id, template, start time and completed segments', () => {
+  it('copies the log id, template, start time and completed segments', () => {
     const session = buildSession([60, 30, 60], [['finish', 100_000]]);
 
     expect(createSessionDraft(session, 'sabre').log).toMatchObject({

@@ -21,7 +21,7 @@ describe('advanceSession', () => {
     expect(session).toMatchObject({ segmentIndex: 1, completedSegmentIndexes: [0] });
   });
 
-  it('reaches the right segment and millisecond after a gap across several segments', () => {
+  it('reaches the exact segment and millisecond after a gap across several segments', () => {
     const session = advanceSession(buildSession([30, 15, 30, 15, 30]), 97_250);
 
     expect(session.segmentIndex).toBe(4);
@@ -84,7 +84,7 @@ describe('a clock set backwards', () => {
     expect(getSegmentElapsedMs(session, -3_600_000)).toBe(2_000);
   });
 
-  it('counts on from the next checkpoint', () => {
+  it('resumes counting from the next checkpoint', () => {
     const session = buildSession(
       [60],
       [
@@ -184,7 +184,7 @@ describe('reopenSession', () => {
     expect(getSegmentElapsedMs(session, 60_000)).toBe(4_000);
   });
 
-  it('leaves a session ended once its last segment has run out', () => {
+  it('leaves a session ended once its last segment has expired', () => {
     const session = reopenSession(advanceSession(buildSession([10]), 10_000));
 
     expect(getSessionState(session)).toBe('ended');
