@@ -107,7 +107,7 @@ describe('priority', () => {
 
   it.each([
     ['I won', 'me'],
-    ['Opponent won', 'opp'],
+    ['They won', 'opp'],
   ])('stores the winner for %j', async (optionName, winner) => {
     const services = await openBlankEditor('Bout');
     await fillScores('0', '0');

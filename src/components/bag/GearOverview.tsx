@@ -10,6 +10,7 @@ import { formatFullDate, formatShortDay } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatList';
 import { formatCount } from '../../i18n/formatNumber';
 import { spacing } from '../../theme';
+import { NameHeading } from '../common/NameHeading';
 import { Card, Divider, Notice, Statistic, Text } from '../ui';
 import { ConditionBadge } from './ConditionBadge';
 import { GearTile } from './GearTile';
@@ -44,7 +45,7 @@ export function GearOverview({ history }: { history: GearHistory }): ReactElemen
       <View style={styles.identity}>
         <GearTile item={item} isLarge />
         <View style={styles.names}>
-          <Text variant="heading">{item.name}</Text>
+          <NameHeading name={item.name} />
           <Text variant="caption" color="onSurfaceVariant">
             {joinDetails([
               t(`bag.categories.${item.category}`),

@@ -11,9 +11,8 @@ import { formatTime } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatList';
 import { formatBoutOutcome, formatBoutScore } from '../../i18n/formatLog';
 import { formatMinutes } from '../../i18n/formatNumber';
-import { Glyph } from '../common/Glyph';
-import { ResultTile } from '../common/ResultTile';
-import { ListRow, Text, Tile } from '../ui';
+import { BoutTile } from '../common/BoutTile';
+import { ListRow, Text } from '../ui';
 import { TrainingTile } from './TrainingTile';
 
 interface RowLayoutProps {
@@ -56,11 +55,6 @@ function BoutRow({ log }: { log: BoutLog }): ReactElement {
   const result = getBoutResult(log);
   const score = formatBoutScore(log);
   const outcome = formatBoutOutcome(log);
-  const weaponTile = (
-    <Tile>
-      <Glyph name={log.weapon} color="onSurfaceVariant" />
-    </Tile>
-  );
   return (
     <RowLayout
       log={log}
@@ -71,7 +65,7 @@ function BoutRow({ log }: { log: BoutLog }): ReactElement {
         formatMinutes(log.durationMin),
         log.winReason !== null && outcome,
       ])}
-      leading={result ? <ResultTile result={result} /> : weaponTile}
+      leading={<BoutTile bout={log} />}
       figure={score}
       figureLabel={joinDetails([
         result && t(`fencing.results.${result}`),

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoutLog } from '../../domain/log/log';
-import { getBoutResult } from '../../domain/log/result';
 import { formatShortDay } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatList';
 import { formatBoutOutcome, formatBoutScore } from '../../i18n/formatLog';
-import { Glyph } from '../common/Glyph';
-import { ResultTile } from '../common/ResultTile';
-import { ListRow, Text, Tile } from '../ui';
+import { BoutTile } from '../common/BoutTile';
+import { ListRow, Text } from '../ui';
 
 interface OpponentBoutRowProps {
   bout: BoutLog;
@@ -23,7 +21,6 @@ export const OpponentBoutRow = memo(function OpponentBoutRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const day = formatShortDay(bout.startedAt, todayMs);
-  const result = getBoutResult(bout);
   const score = formatBoutScore(bout);
   const outcome = formatBoutOutcome(bout);
   const isDecidedByScore = score !== null && bout.winReason === null;
@@ -36,15 +33,7 @@ export const OpponentBoutRow = memo(function OpponentBoutRow({
       label={joinDetails([day, outcome, score, stageAndWeapon])}
       title={day}
       subtitle={joinDetails([stageAndWeapon, !isDecidedByScore && outcome])}
-      leading={
-        result ? (
-          <ResultTile result={result} />
-        ) : (
-          <Tile>
-            <Glyph name={bout.weapon} color="onSurfaceVariant" />
-          </Tile>
-        )
-      }
+      leading={<BoutTile bout={bout} />}
       trailing={score && <Text variant="figure">{score}</Text>}
       onPress={() => navigation.navigate('LogDetail', { logId: bout.id })}
     />

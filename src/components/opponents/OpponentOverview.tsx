@@ -9,13 +9,11 @@ import { formatOpponentDetails } from '../../i18n/formatHeadToHead';
 import { formatScore, formatSigned } from '../../i18n/formatNumber';
 import { formatWinRate } from '../../i18n/formatPercentage';
 import { spacing } from '../../theme';
+import { NameHeading } from '../common/NameHeading';
 import { RecentResults } from '../common/RecentResults';
 import { getDifferentialColor } from '../common/resultColors';
 import { Card, Divider, Statistic, Text } from '../ui';
 import { Avatar } from './Avatar';
-
-/** A longer name uses the smaller text variant. */
-const MAX_HEADING_LENGTH = 24;
 
 interface OpponentOverviewProps {
   opponent: Opponent;
@@ -27,7 +25,6 @@ export function OpponentOverview({ opponent, bouts }: OpponentOverviewProps): Re
   const { t } = useTranslation();
   const headToHead = summarizeBouts(opponent, bouts);
   const { totals } = headToHead;
-  const nameVariant = opponent.name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading';
   const hasResults = totals.boutCount > 0;
   return (
     <Card>
@@ -35,9 +32,7 @@ export function OpponentOverview({ opponent, bouts }: OpponentOverviewProps): Re
         <Avatar name={opponent.name} isLarge />
         <View style={styles.nameAndResults}>
           <View style={styles.texts}>
-            <Text role="heading" variant={nameVariant}>
-              {opponent.name}
-            </Text>
+            <NameHeading name={opponent.name} />
             <Text variant="caption" color="onSurfaceVariant">
               {formatOpponentDetails(headToHead)}
             </Text>

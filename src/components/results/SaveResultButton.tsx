@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getBoutResult } from '../../domain/log/result';
 import type { EnteredScore } from '../../domain/results/resultEntry';
 import { showToast } from '../../hooks/showToast';
@@ -19,9 +18,7 @@ export function SaveResultButton({ score, onSave }: SaveResultButtonProps): Reac
   const cues = useCues();
   const result = getBoutResult(score);
   if (result === null || score.myScore === null || score.oppScore === null) {
-    return (
-      <Button label={t('results.chooseScores')} isDisabled onPress={onSave} style={styles.button} />
-    );
+    return <Button label={t('results.chooseScores')} isDisabled onPress={onSave} fillsRow />;
   }
 
   const values = { score: formatScore(score.myScore, score.oppScore) };
@@ -33,15 +30,5 @@ export function SaveResultButton({ score, onSave }: SaveResultButtonProps): Reac
     showToast('success', savedMessage);
   }
 
-  return (
-    <Button
-      label={t(`results.save.${result}`, values)}
-      onPress={saveResult}
-      style={styles.button}
-    />
-  );
+  return <Button label={t(`results.save.${result}`, values)} onPress={saveResult} fillsRow />;
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

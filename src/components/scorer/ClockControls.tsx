@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { BoutState } from '../../domain/bout/state';
 import { useActions } from '../../hooks/useAppStore';
 import { Button } from '../ui';
-import { ControlRow, rowStyles } from './ControlRow';
+import { ControlRow } from './ControlRow';
 import { usePressGuard } from './usePressGuard';
 import { useScorerLayout } from './useScorerLayout';
 
@@ -20,7 +20,7 @@ function SkipBreakButton(): ReactElement {
       size={mainButtonSize}
       isDisabled={isGuarded}
       onPress={() => dispatchBoutEvent({ type: 'skipBreak' })}
-      style={rowStyles.fill}
+      fillsRow
     />
   );
 }
@@ -47,7 +47,7 @@ export function ClockControls({ state }: { state: BoutState }): ReactElement {
           variant={isRunning ? 'clock' : 'primary'}
           size={mainButtonSize}
           onPress={() => dispatchBoutEvent({ type: isRunning ? 'pauseClock' : 'startClock' })}
-          style={rowStyles.fill}
+          fillsRow
         />
       )}
     </ControlRow>

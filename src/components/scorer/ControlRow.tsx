@@ -7,10 +7,9 @@ export function ControlRow({
   children,
 }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const { gap } = useScorerLayout();
-  return <View style={[rowStyles.row, { gap }, style]}>{children}</View>;
+  return <View style={[styles.row, { gap }, style]}>{children}</View>;
 }
 
-export const rowStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  fill: { flex: 1 },
 });

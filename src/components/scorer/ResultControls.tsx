@@ -7,7 +7,7 @@ import type { BoutLog } from '../../domain/log/log';
 import { showToast } from '../../hooks/showToast';
 import { useActions, useStores } from '../../hooks/useAppStore';
 import { Button } from '../ui';
-import { ControlRow, rowStyles } from './ControlRow';
+import { ControlRow } from './ControlRow';
 import { UndoButton } from './UndoButton';
 import { usePressGuard } from './usePressGuard';
 import { useScorerLayout } from './useScorerLayout';
@@ -42,7 +42,7 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
           size={secondaryButtonSize}
           isDisabled={isGuarded}
           onPress={saveBout}
-          style={rowStyles.fill}
+          fillsRow
         />
       </ControlRow>
       <ControlRow>
@@ -61,7 +61,7 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
           size={mainButtonSize}
           isDisabled={isGuarded}
           onPress={() => navigation.navigate('LogEditor', { draft: { log, opponentName } })}
-          style={rowStyles.fill}
+          fillsRow
         />
       </ControlRow>
     </>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { BoutStatus } from '../../domain/bout/state';
 import { FENCERS, type TouchSide } from '../../domain/bout/touch';
-import { ControlRow, rowStyles } from './ControlRow';
+import { ControlRow } from './ControlRow';
 import { ScorePanel } from './ScorePanel';
 
 interface ScorePanelsProps {
@@ -12,7 +13,7 @@ interface ScorePanelsProps {
 
 export function ScorePanels({ status, litSide }: ScorePanelsProps): ReactElement {
   return (
-    <ControlRow style={rowStyles.fill}>
+    <ControlRow style={styles.panels}>
       {FENCERS.map((fencer) => (
         <ScorePanel
           key={fencer}
@@ -24,3 +25,7 @@ export function ScorePanels({ status, litSide }: ScorePanelsProps): ReactElement
     </ControlRow>
   );
 }
+
+const styles = StyleSheet.create({
+  panels: { flex: 1 },
+});

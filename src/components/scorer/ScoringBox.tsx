@@ -7,7 +7,7 @@ import { fencerColors } from '../../theme';
 import { Dot, Text } from '../ui';
 import { BoutClock } from './BoutClock';
 import { ClockControls } from './ClockControls';
-import { ControlRow, rowStyles } from './ControlRow';
+import { ControlRow } from './ControlRow';
 import { MarkerButton } from './MarkerButton';
 import { PriorityControls } from './PriorityControls';
 import { ScorePanels } from './ScorePanels';
@@ -25,7 +25,7 @@ export function ScoringBox({ status }: { status: BoutStatus }): ReactElement {
       <BoutClock />
       <ScorePanels status={status} litSide={status.touches.at(-1)?.side} />
       <ControlRow>
-        <UndoButton status={status} style={rowStyles.fill} />
+        <UndoButton status={status} fillsRow />
         {hasDoubleTouches(status.weapon) && (
           <MarkerButton
             label={t('scorer.double')}

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { FORMAT_RULES } from '../../domain/bout/format';
 import { liveBoutSchema } from '../../domain/bout/liveBout';
@@ -61,7 +60,7 @@ export function SetupForm(): ReactElement {
             label={t('scorer.setup.start')}
             size={mainButtonSize}
             onPress={handleSubmit(startBout)}
-            style={styles.startButton}
+            fillsRow
           />
         </>
       }
@@ -90,7 +89,3 @@ export function SetupForm(): ReactElement {
     </FormContent>
   );
 }
-
-const styles = StyleSheet.create({
-  startButton: { flex: 1 },
-});

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import type { BoutStatus } from '../../domain/bout/state';
 import { useActions } from '../../hooks/useAppStore';
 import { Button } from '../ui';
@@ -8,10 +7,10 @@ import { useScorerLayout } from './useScorerLayout';
 
 interface UndoButtonProps {
   status: BoutStatus;
-  style?: StyleProp<ViewStyle>;
+  fillsRow?: boolean;
 }
 
-export function UndoButton({ status, style }: UndoButtonProps): ReactElement {
+export function UndoButton({ status, fillsRow }: UndoButtonProps): ReactElement {
   const { t } = useTranslation();
   const { dispatchBoutEvent } = useActions();
   const { secondaryButtonSize } = useScorerLayout();
@@ -23,7 +22,7 @@ export function UndoButton({ status, style }: UndoButtonProps): ReactElement {
       size={secondaryButtonSize}
       isDisabled={!status.canUndo}
       onPress={() => dispatchBoutEvent({ type: 'undo' })}
-      style={style}
+      fillsRow={fillsRow}
     />
   );
 }

@@ -67,7 +67,7 @@ export function SessionResult({ session }: { session: LiveSession }): ReactEleme
               icon="play-outline"
               variant="secondary"
               onPress={reopenSession}
-              style={styles.secondaryButton}
+              fillsRow
             />
           )}
           <Button
@@ -75,7 +75,7 @@ export function SessionResult({ session }: { session: LiveSession }): ReactEleme
             icon="trash-outline"
             variant="secondary"
             onPress={() => setIsConfirmingDiscard(true)}
-            style={styles.secondaryButton}
+            fillsRow
           />
         </View>
       </View>
@@ -102,5 +102,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.sm },
   actions: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
-  secondaryButton: { flex: 1 },
 });

@@ -34,6 +34,8 @@ interface ButtonProps {
   size?: keyof typeof SIZES;
   icon?: IconName;
   isDisabled?: boolean;
+  /** Takes the remaining width of a row. */
+  fillsRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +46,7 @@ export function Button({
   size = 'medium',
   icon,
   isDisabled,
+  fillsRow = false,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -66,7 +69,12 @@ export function Button({
       label={label}
       isDisabled={isDisabled}
       onPress={handlePress}
-      style={[styles.button, { minHeight, backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        { minHeight, backgroundColor: colors[background] },
+        fillsRow && styles.fill,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={iconSize} color={foreground} />}
       <Text variant={textVariant} color={foreground} align="center" style={styles.label}>
@@ -86,5 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
+  fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -46,7 +46,7 @@ export function FormSheet({
               variant={isDestructive ? 'destructive' : 'primary'}
               isDisabled={isSubmitDisabled}
               onPress={onSubmit}
-              style={styles.submitButton}
+              fillsRow
             />
           </View>
         }
@@ -60,5 +60,4 @@ export function FormSheet({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  submitButton: { flex: 1 },
 });

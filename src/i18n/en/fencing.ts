@@ -12,6 +12,8 @@ export const fencing = {
   fencers: { me: 'Me', opp: 'Opponent' },
   results: { win: 'Victory', loss: 'Defeat', draw: 'Draw' },
   resultLetters: { win: 'W', loss: 'L', draw: 'D' },
+  priorityWinner: 'Level score: who won on priority?',
+  priorityWinners: { none: 'Draw', me: 'I won', opp: 'They won' },
   recentResults: 'Recent results, oldest first: {{results}}',
   winCount_one: '{{count}} win',
   winCount_other: '{{count, number}} wins',

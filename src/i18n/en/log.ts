@@ -54,8 +54,6 @@ export const log = {
     scores: { me: 'My score', opp: 'Opponent score' },
     scoreRangeError: 'Enter a score from {{min}} to {{max}}',
     scoreMissingError: 'Enter both scores, or leave both empty',
-    priority: 'Level score: who won on priority?',
-    priorityWinners: { none: 'Draw', me: 'I won', opp: 'Opponent won' },
     withdrawal: 'Withdrawal',
     withdrawals: { none: 'No withdrawal', me: 'I withdrew', opp: 'Opponent withdrew' },
     opponent: 'Opponent',

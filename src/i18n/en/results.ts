@@ -15,8 +15,6 @@ export const results = {
   myScore: 'My score',
   opponentScore: 'Opponent score',
   scoreOption: '{{label}} {{score}}',
-  levelScore: 'Level score',
-  winners: { draw: 'Draw', me: 'I won', opp: 'They won' },
   chooseScores: 'Choose both scores',
   save: {
     win: 'Save {{score}} victory',

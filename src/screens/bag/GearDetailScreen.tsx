@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GearOverview } from '../../components/bag/GearOverview';
 import { MaintenanceEditor } from '../../components/bag/MaintenanceEditor';
 import { MaintenanceList } from '../../components/bag/MaintenanceList';
@@ -80,12 +79,7 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
         </RowGroup>
       </ScrollContent>
       <Footer>
-        <Button
-          label={t('bag.maintenance.add')}
-          icon="add"
-          onPress={addMaintenance}
-          style={styles.mainButton}
-        />
+        <Button label={t('bag.maintenance.add')} icon="add" onPress={addMaintenance} fillsRow />
       </Footer>
       {editedEntry && (
         <MaintenanceEditor item={item} entry={editedEntry} onClose={() => setEditedEntry(null)} />
@@ -103,7 +97,3 @@ export function GearDetailScreen({ navigation, route }: ScreenProps<'GearDetail'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  mainButton: { flex: 1 },
-});

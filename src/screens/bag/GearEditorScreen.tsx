@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GlyphChoice } from '../../components/common/GlyphChoice';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
 import { FormContent, Screen, StackHeader } from '../../components/layout';
@@ -60,13 +59,7 @@ export function GearEditorScreen({ navigation, route }: ScreenProps<'GearEditor'
         title={t(storedItem ? 'bag.editor.editTitle' : 'bag.editor.newTitle')}
       />
       <FormContent
-        footer={
-          <Button
-            label={t('common.save')}
-            onPress={handleSubmit(saveItem)}
-            style={styles.mainButton}
-          />
-        }
+        footer={<Button label={t('common.save')} onPress={handleSubmit(saveItem)} fillsRow />}
       >
         <FormTextField
           control={control}
@@ -130,7 +123,3 @@ export function GearEditorScreen({ navigation, route }: ScreenProps<'GearEditor'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  mainButton: { flex: 1 },
-});

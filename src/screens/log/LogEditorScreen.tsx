@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { get, useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { MissingRecord } from '../../components/common/MissingRecord';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
 import { FormContent, Screen, StackHeader } from '../../components/layout';
@@ -77,7 +77,7 @@ function LogEditor({ navigation, route: { params }, initialDraft }: LogEditorPro
         footer={
           <>
             <Button label={t('common.cancel')} variant="secondary" onPress={navigation.goBack} />
-            <Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />
+            <Button label={t('common.save')} onPress={submitForm} fillsRow />
           </>
         }
       >
@@ -105,7 +105,3 @@ export function LogEditorScreen(props: ScreenProps<'LogEditor'>): ReactElement {
     <MissingRecord kind="log" />
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

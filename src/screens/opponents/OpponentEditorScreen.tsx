@@ -59,9 +59,7 @@ export function OpponentEditorScreen({
   return (
     <Screen>
       <StackHeader exit="close" title={t('opponents.editor.title')} />
-      <FormContent
-        footer={<Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />}
-      >
+      <FormContent footer={<Button label={t('common.save')} onPress={submitForm} fillsRow />}>
         <View style={styles.nameField}>
           <FormTextField
             control={control}
@@ -115,5 +113,4 @@ export function OpponentEditorScreen({
 
 const styles = StyleSheet.create({
   nameField: { gap: spacing.xs },
-  saveButton: { flex: 1 },
 });

@@ -91,7 +91,7 @@ export function DaySummaryScreen({ navigation, route }: ScreenProps<'DaySummary'
           label={t('results.summary.share')}
           icon="share-outline"
           onPress={shareSummary}
-          style={styles.shareButton}
+          fillsRow
         />
       </Footer>
     </Screen>
@@ -100,5 +100,4 @@ export function DaySummaryScreen({ navigation, route }: ScreenProps<'DaySummary'
 
 const styles = StyleSheet.create({
   trainingCard: { flexDirection: 'row' },
-  shareButton: { flex: 1 },
 });

@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PriorityWinnerField } from '../../components/common/PriorityWinnerField';
 import { Footer, Screen, ScrollContent, StackHeader } from '../../components/layout';
 import { BoutGroupCard } from '../../components/results/BoutGroupCard';
 import { OpponentChips } from '../../components/results/OpponentChips';
 import { ResultSettingsBar } from '../../components/results/ResultSettingsBar';
 import { SaveResultButton } from '../../components/results/SaveResultButton';
 import { ScoreGrid } from '../../components/results/ScoreGrid';
-import { buildOptions, Field, SegmentedControl, useIsCompactScreen } from '../../components/ui';
-import { FENCERS } from '../../domain/bout/touch';
+import { useIsCompactScreen } from '../../components/ui';
 import { getLogsOfDay } from '../../domain/log/day';
 import { summarizeDay } from '../../domain/results/daySummary';
 import { useFocusedLogbook } from '../../hooks/useAppStore';
@@ -26,9 +26,6 @@ export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>): ReactE
 
   const isSpaceLimited = isCompact || settings.target > MAX_SINGLE_ROW_TARGET;
   const isLevel = score.myScore !== null && score.myScore === score.oppScore;
-  const winnerOptions = buildOptions([null, ...FENCERS], (winner) =>
-    t(`results.winners.${winner ?? 'draw'}`),
-  );
 
   return (
     <Screen>
@@ -61,14 +58,10 @@ export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>): ReactE
           onChange={(oppScore) => changeScore({ oppScore })}
         />
         {isLevel && (
-          <Field label={t('results.levelScore')}>
-            <SegmentedControl
-              label={t('results.levelScore')}
-              options={winnerOptions}
-              value={score.winner}
-              onChange={(winner) => changeScore({ winner })}
-            />
-          </Field>
+          <PriorityWinnerField
+            value={score.winner}
+            onChange={(winner) => changeScore({ winner })}
+          />
         )}
         {boutGroups.map((group) => (
           <BoutGroupCard key={`${group.weapon}-${group.isPool}`} group={group} />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useDiscardGuard } from '../../components/common/useDiscardGuard';
@@ -95,7 +95,7 @@ export function TemplateEditorScreen({
       </StackHeader>
       <FormContent
         scrollRef={scrollRef}
-        footer={<Button label={t('common.save')} onPress={submitForm} style={styles.saveButton} />}
+        footer={<Button label={t('common.save')} onPress={submitForm} fillsRow />}
       >
         <FormTextField
           control={control}
@@ -136,7 +136,3 @@ export function TemplateEditorScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

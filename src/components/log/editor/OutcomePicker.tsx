@@ -10,10 +10,9 @@ import {
 } from '../../../domain/log/decision';
 import type { BoutOutcome } from '../../../i18n/formatLog';
 import { spacing } from '../../../theme';
-import { buildOptions, Field, MenuChip, SegmentedControl } from '../../ui';
+import { PriorityWinnerField } from '../../common/PriorityWinnerField';
+import { buildOptions, MenuChip } from '../../ui';
 import { OutcomeBadge } from '../OutcomeBadge';
-
-const FENCER_CHOICES = [null, ...FENCERS];
 
 interface OutcomePickerProps {
   outcome: BoutOutcome;
@@ -31,7 +30,7 @@ export function OutcomePicker({ outcome, onChange }: OutcomePickerProps): ReactE
         <OutcomeBadge outcome={outcome} />
         <MenuChip
           label={t('log.editor.withdrawal')}
-          options={buildOptions(FENCER_CHOICES, (fencer) =>
+          options={buildOptions([null, ...FENCERS], (fencer) =>
             t(`log.editor.withdrawals.${fencer ?? 'none'}`),
           )}
           value={withdrawnFencer}
@@ -41,16 +40,10 @@ export function OutcomePicker({ outcome, onChange }: OutcomePickerProps): ReactE
         />
       </View>
       {isLevel && withdrawnFencer === null && (
-        <Field label={t('log.editor.priority')}>
-          <SegmentedControl
-            label={t('log.editor.priority')}
-            options={buildOptions(FENCER_CHOICES, (fencer) =>
-              t(`log.editor.priorityWinners.${fencer ?? 'none'}`),
-            )}
-            value={outcome.winner}
-            onChange={(winner) => onChange(decideByPriority(winner))}
-          />
-        </Field>
+        <PriorityWinnerField
+          value={outcome.winner}
+          onChange={(winner) => onChange(decideByPriority(winner))}
+        />
       )}
     </>
   );
