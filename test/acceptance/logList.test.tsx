@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
 import { buildBoutLog, buildOpponent, buildTemplate, buildTrainingLog } from '../builders/records';
 import { fillField, getTab, pressButton, selectOption } from '../support/interactions';
 import { getLogRowNames, openLogTab } from '../support/log';
@@ -95,9 +96,25 @@ describe('the empty state', () => {
 });
 
 describe('filters and search', () => {
+  function setFontScale(fontScale: number) {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+  }
+
+  beforeEach(() => setFontScale(1));
+
   it('filters by type', async () => {
     await openLogTab(LOGBOOK);
 
+    await selectOption('Training');
+
+    expect(getRowTitles()).toEqual(['Ladder']);
+  });
+
+  it('offers the types in a menu at large text', async () => {
+    setFontScale(1.5);
+    await openLogTab(LOGBOOK);
+
+    await pressButton('Type: All');
     await selectOption('Training');
 
     expect(getRowTitles()).toEqual(['Ladder']);

@@ -21,7 +21,7 @@ import { RatingTrendCard } from './RatingTrendCard';
 
 const FILTER_BAR_INDEX = 1;
 
-/** The two fixed-window cards, then the filter bar, which stays pinned above the cards it filters. */
+/** The pinned filter bar applies to the Results section. The first and last cards ignore it. */
 export function InsightsContent({
   logs,
   opponents,
@@ -51,9 +51,8 @@ export function InsightsContent({
   });
   return (
     <ScrollView ref={scrollRef} stickyHeaderIndices={[FILTER_BAR_INDEX]}>
-      <View style={[CONTENT_STYLE, styles.unfilteredCards]}>
+      <View style={[CONTENT_STYLE, styles.aboveFilterBar]}>
         <ActivityCard activity={activity} />
-        <RatingTrendCard weeks={weeks} />
         <SectionHeader
           title={t('insights.filters.title')}
           detail={insights.logCount < logs.length ? matchCountText : logCountText}
@@ -77,11 +76,16 @@ export function InsightsContent({
             />
           </EmptyCard>
         )}
+        <SectionHeader
+          title={t('insights.ratings.period')}
+          detail={t('insights.ratings.unfiltered')}
+        />
+        <RatingTrendCard weeks={weeks} />
       </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  unfilteredCards: { paddingBottom: spacing.xs },
+  aboveFilterBar: { paddingBottom: spacing.xs },
 });

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { WEAPONS, type Weapon } from '../../domain/fields';
 import type { LogFilter } from '../../domain/log/filter';
 import { SCREEN_MARGIN, spacing } from '../../theme';
-import { buildOptions, Chip, ChipScroller, MenuChip, SearchField } from '../ui';
+import { buildOptions, ChipGroup, MenuChip, SearchField } from '../ui';
+import { KindFilter } from './KindFilter';
 import { TagFilter } from './TagFilter';
-
-const KIND_FILTERS = [null, 'training', 'bout'] as const;
 
 interface LogFilterBarProps {
   filter: LogFilter;
@@ -24,16 +23,8 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
-      <ChipScroller>
-        {KIND_FILTERS.map((kind) => (
-          <Chip
-            key={kind ?? 'all'}
-            role="radio"
-            text={t(`log.filter.kinds.${kind ?? 'all'}`)}
-            isSelected={filter.kind === kind}
-            onPress={() => onChange({ ...filter, kind })}
-          />
-        ))}
+      <ChipGroup>
+        <KindFilter value={filter.kind} onChange={(kind) => onChange({ ...filter, kind })} />
         <MenuChip<Weapon | null>
           label={t('fencing.weapon')}
           text={filter.weapon === null ? t('fencing.weapon') : undefined}
@@ -46,7 +37,7 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
           onChange={(weapon) => onChange({ ...filter, weapon })}
         />
         <TagFilter value={filter.tag} onChange={(tag) => onChange({ ...filter, tag })} />
-      </ChipScroller>
+      </ChipGroup>
     </View>
   );
 }

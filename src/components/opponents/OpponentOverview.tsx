@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 import { NameHeading } from '../common/NameHeading';
 import { RecentResults } from '../common/RecentResults';
 import { getDifferentialColor } from '../common/resultColors';
-import { Card, Divider, Statistic, Text } from '../ui';
+import { Card, Divider, preventUnitWrapping, Statistic, Text } from '../ui';
 import { Avatar } from './Avatar';
 
 interface OpponentOverviewProps {
@@ -34,7 +34,7 @@ export function OpponentOverview({ opponent, bouts }: OpponentOverviewProps): Re
           <View style={styles.texts}>
             <NameHeading name={opponent.name} />
             <Text variant="caption" color="onSurfaceVariant">
-              {formatOpponentDetails(headToHead)}
+              {preventUnitWrapping(formatOpponentDetails(headToHead))}
             </Text>
           </View>
           {hasResults && <RecentResults results={getRecentResults(bouts)} />}

@@ -8,7 +8,7 @@ import { Text } from '../ui';
 const DEFAULT_HEIGHT = 120;
 const LEVEL_BAR_HEIGHT = 4;
 /** Keeps the bars of a short bout narrow. */
-const MIN_COLUMN_COUNT = 7;
+const MIN_COLUMN_COUNT = 5;
 
 interface LeadChartProps {
   touches: readonly Touch[];

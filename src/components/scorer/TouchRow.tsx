@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   markers: { flexDirection: 'row', gap: 3, width: 24 },
   scorer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-  time: { minWidth: 36 },
+  time: { minWidth: 36, paddingLeft: spacing.xs },
 });

@@ -5,7 +5,7 @@ import type { Template } from '../../domain/training/template';
 import { formatRecentDay } from '../../i18n/formatDate';
 import { joinDetails } from '../../i18n/formatList';
 import { radii, spacing, useTheme } from '../../theme';
-import { Card, Icon, IconButton, Text, Touchable } from '../ui';
+import { Card, Icon, IconButton, preventUnitWrapping, Text, Touchable } from '../ui';
 import { describeSegments } from './describeSegments';
 import { SegmentStrip } from './SegmentStrip';
 
@@ -42,7 +42,7 @@ export function TemplateCard({
             <View style={styles.texts}>
               <Text variant="subheading">{name}</Text>
               <Text variant="caption" color="onSurfaceVariant">
-                {details}
+                {preventUnitWrapping(details)}
               </Text>
             </View>
             <View style={[styles.playMarker, { backgroundColor: colors.primaryContainer }]}>

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 36;
+const CHIP_GAP = 6;
 const VERTICAL_HIT_SLOP = (MIN_TOUCH_TARGET - CHIP_HEIGHT) / 2;
 
 interface ChipProps {
@@ -38,13 +39,17 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
       onPress={() => onPress()}
-      style={[styles.chip, { backgroundColor, borderColor: colors.outline }]}
+      style={[
+        styles.chip,
+        trailingIcon && styles.withTrailingIcon,
+        { backgroundColor, borderColor: colors.outline },
+      ]}
     >
       {leadingIcon && <Icon name={leadingIcon} size={16} color={foreground} />}
       <Text variant="chip" color={foreground} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
     </Touchable>
   );
 }
@@ -74,16 +79,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: 240,
     minHeight: CHIP_HEIGHT,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  withTrailingIcon: { paddingRight: spacing.sm },
   text: { flexShrink: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP, rowGap: spacing.sm },
   // The negative vertical margin keeps the chips' hit slop inside the scroll view's bounds.
   scroller: {
     flexGrow: 0,
@@ -92,7 +98,7 @@ const styles = StyleSheet.create({
     marginVertical: -VERTICAL_HIT_SLOP,
   },
   scrollerContent: {
-    gap: 6,
+    gap: CHIP_GAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: VERTICAL_HIT_SLOP,
   },

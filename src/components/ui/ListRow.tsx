@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import { Icon } from './Icon';
+import { preventUnitWrapping } from './preventUnitWrapping';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,7 +37,7 @@ export function ListRow({
         </Text>
         {subtitle ? (
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-            {subtitle}
+            {preventUnitWrapping(subtitle)}
           </Text>
         ) : null}
       </View>

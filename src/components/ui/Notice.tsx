@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tints, useTheme, type Tint } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { preventUnitWrapping } from './preventUnitWrapping';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -27,11 +28,11 @@ export function Notice({
       {icon && <Icon name={icon} size={24} color={foreground} />}
       <View style={styles.texts}>
         <Text variant={detail ? 'subheading' : 'bodyStrong'} color={foreground}>
-          {title}
+          {preventUnitWrapping(title)}
         </Text>
         {detail ? (
           <Text variant="caption" color={foreground}>
-            {detail}
+            {preventUnitWrapping(detail)}
           </Text>
         ) : null}
       </View>

@@ -37,6 +37,7 @@ export function SegmentedControl<T>({
               variant="chip"
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </Text>
@@ -50,11 +51,9 @@ export function SegmentedControl<T>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radii.button },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 56,
     minHeight: 40,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.button - TRACK_PADDING,

@@ -18,6 +18,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './MenuChip';
 export * from './Notice';
+export * from './preventUnitWrapping';
 export * from './RowGroup';
 export * from './SearchField';
 export * from './SectionHeader';

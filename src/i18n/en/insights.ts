@@ -20,7 +20,9 @@ export const insights = {
   },
   ratings: {
     title: 'Self-ratings',
-    detail: 'Weekly average · 8 weeks',
+    period: 'Last 8 weeks',
+    unfiltered: 'Filters do not apply',
+    detail: 'Weekly average',
     summary: 'Average self-ratings per week. {{weeks}}',
     week: 'Week of {{date}}: {{ratings}}',
     notRated: 'not rated',

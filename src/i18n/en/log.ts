@@ -36,7 +36,8 @@ export const log = {
   },
   filter: {
     search: 'Search logs',
-    searchPlaceholder: 'Search names, notes, places',
+    searchPlaceholder: 'Search names, notes, tags',
+    kind: 'Type',
     kinds: { all: 'All', training: 'Training', bout: 'Bouts' },
     allWeapons: 'All weapons',
     tag: 'Tag',

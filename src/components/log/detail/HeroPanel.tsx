@@ -5,7 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useTodayMs } from '../../../hooks/useTodayMs';
 import { formatDay, formatTime } from '../../../i18n/formatDate';
 import { liveTheme, radii, spacing, ThemeContext } from '../../../theme';
-import { Text } from '../../ui';
+import { preventUnitWrapping, Text } from '../../ui';
 
 export const HERO_DIGIT_SIZE = 56;
 
@@ -32,7 +32,7 @@ export function HeroPanel({ badge, startedAt, details, children }: HeroPanelProp
         </View>
         {children}
         <Text variant="caption" color="onSurfaceVariant" align="center">
-          {details}
+          {preventUnitWrapping(details)}
         </Text>
       </View>
     </ThemeContext>

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { STAGES } from '../../../domain/log/log';
 import { OpponentField } from '../../common/OpponentField';
-import { Chip, ChipScroller, Field } from '../../ui';
+import { Chip, ChipGroup, Field } from '../../ui';
 import type { LogFormProps } from './logForm';
 import { ScoreCard } from './ScoreCard';
 
@@ -30,7 +30,7 @@ export function BoutFields({ control }: LogFormProps): ReactElement {
         name="stage"
         render={({ field }) => (
           <Field label={t('fencing.stage')}>
-            <ChipScroller>
+            <ChipGroup>
               {STAGES.map((stage) => (
                 <Chip
                   key={stage}
@@ -41,7 +41,7 @@ export function BoutFields({ control }: LogFormProps): ReactElement {
                   onPress={() => field.onChange(field.value === stage ? null : stage)}
                 />
               ))}
-            </ChipScroller>
+            </ChipGroup>
           </Field>
         )}
       />
