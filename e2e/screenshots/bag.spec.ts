@@ -40,3 +40,27 @@ test('bag', async ({ page }) => {
   await pressButton(page, 'Delete item');
   await captureScreen(page, 'gear-delete');
 });
+
+test('a first item that needs repair', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Bag');
+  await pressButton(page, 'Add gear');
+  await captureScreen(page, 'gear-editor-blank');
+
+  await fillField(page, 'Name', 'Spare blade');
+  await selectOption(page, 'Blade');
+  await selectOption(page, 'Needs repair');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'bag-one-item');
+
+  await pressButton(page, '1 item needs repair');
+  await captureScreen(page, 'gear-detail-unused');
+
+  await pressButton(page, 'Add maintenance');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'gear-repaired');
+  await pressButton(page, 'Set to Good');
+
+  await pressButton(page, 'Logs with this item');
+  await captureScreen(page, 'gear-logs-empty');
+});

@@ -24,6 +24,7 @@ test('the log of a season', async ({ page }) => {
   await pressButton(page, 'Tag: All tags');
   await captureScreen(page, 'log-tag-sheet');
   await selectOption(page, 'distance');
+  await captureScreen(page, 'log-filtered');
   await page.getByRole('searchbox').fill('Zorro');
   await captureScreen(page, 'log-no-match');
 });

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { openBlankEditor } from '../support/log';
 import {
   fillField,
   openPreview,
@@ -42,4 +43,20 @@ test('result entry and day summary', async ({ page }) => {
   await openTab(page, 'Log');
   await pressButton(page, /^Day summary: Today/);
   await captureScreen(page, 'day-summary');
+});
+
+test('result entry on a fresh install', async ({ page }) => {
+  await openPreview(page);
+  await openTab(page, 'Log');
+  await pressButton(page, 'Enter result');
+  await captureScreen(page, 'result-entry-empty');
+});
+
+test('the summary of a day without a scored bout', async ({ page }) => {
+  await openBlankEditor(page);
+  await selectOption(page, 'Bout');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Day summary: Today/);
+  await captureScreen(page, 'day-summary-empty');
 });

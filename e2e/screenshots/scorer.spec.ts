@@ -96,3 +96,17 @@ test('a sabre elimination bout against the longest name', async ({ page }) => {
   await selectMenuAction(page, 'Show all touches');
   await captureScreen(page, 'scorer-touches');
 });
+
+test('a foil bout that ends without a victory', async ({ page }) => {
+  await openPreview(page);
+  await startBout(page);
+  await pressButton(page, 'End bout');
+  await captureScreen(page, 'scorer-ended-draw');
+
+  await pressButton(page, 'Resume bout');
+  await scoreTouches(page, ['me', 'opp', 'me']);
+  await selectMenuAction(page, 'Record a withdrawal');
+  await captureScreen(page, 'scorer-withdrawal');
+  await pressButton(page, 'Me');
+  await captureScreen(page, 'scorer-ended-defeat');
+});
