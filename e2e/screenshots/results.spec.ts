@@ -39,6 +39,7 @@ test('result entry and day summary', async ({ page }) => {
   await pressButton(page, 'Close');
 
   await pressButton(page, /^Save /);
+  await page.getByText('Saved 5–5 draw').waitFor();
   await pressButton(page, 'Close');
   await openTab(page, 'Log');
   await pressButton(page, /^Day summary: Today/);

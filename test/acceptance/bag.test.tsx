@@ -119,6 +119,15 @@ describe('item editor', () => {
 });
 
 describe('item detail', () => {
+  it('changes the condition from its badge', async () => {
+    const { storage } = await openGlove();
+
+    await pressButton('Condition: Good');
+    await selectOption('Needs repair');
+
+    expect((await readStoredLogbook(storage)).gear).toMatchObject([{ condition: 'needs_repair' }]);
+  });
+
   it('counts the uses since the last maintenance', async () => {
     await openGlove(
       { maintenance: [CLEANING] },

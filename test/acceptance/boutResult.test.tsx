@@ -79,6 +79,15 @@ describe('the result', () => {
     expect(screen.getByRole('heading', { name: 'Victory' })).toBeOnTheScreen();
   });
 
+  it('returns from the full touch list with "Done"', async () => {
+    await renderVictory();
+    await selectMenuAction('Show all touches');
+
+    await pressButton('Done');
+
+    expect(readScore()).toBe('5–3');
+  });
+
   it('stays when the discard is not confirmed', async () => {
     await renderVictory();
 
@@ -130,6 +139,14 @@ describe('Create log', () => {
       stage: 'training_bout',
     });
     expect(log).toHaveProperty('touches.length', 8);
+  });
+
+  it("fills in the location of the day's last log with that weapon", async () => {
+    await renderVictory({ logs: [buildBoutLog({ weapon: 'foil', location: 'City Open' })] });
+
+    await pressButton('Create log');
+
+    expect(screen.getByLabelText('Location')).toHaveDisplayValue('City Open');
   });
 
   it('resets the scorer once the log is saved', async () => {

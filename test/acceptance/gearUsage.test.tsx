@@ -114,3 +114,13 @@ it('marks an item that needs repair', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'Club mask, needs repair' })).toBeOnTheScreen();
 });
+
+it('adds another item without leaving the log', async () => {
+  await openNewLog({ gear: [MASK] });
+
+  await pressButton('Add gear');
+  await fillField('Name', 'New épée');
+  await pressButton('Save');
+
+  expect(screen.getByRole('checkbox', { name: 'New épée' })).toBeOnTheScreen();
+});

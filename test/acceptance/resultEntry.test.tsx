@@ -88,6 +88,36 @@ it('creates an opponent from a typed name', async () => {
   expect((await readStoredLogbook(storage)).opponents).toMatchObject([{ name: 'Okafor' }]);
 });
 
+it('selects a suggested opponent in one press', async () => {
+  const opponents = [buildOpponent({ id: 'kovacs', name: 'Kovács' })];
+  const { readNewestLog } = await openResultEntry({ opponents });
+  await pressButton('Find or add');
+  await fillField('Opponent', 'ko');
+
+  await selectOption('Kovács');
+  await saveScore(5, 2);
+
+  expect(await readNewestLog()).toMatchObject({ opponentId: 'kovacs' });
+});
+
+it('asks before closing with an unsaved result', async () => {
+  await openResultEntry();
+  await selectScore(5, 2);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('closes without asking after a save', async () => {
+  await openResultEntry();
+  await saveScore(5, 2);
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('heading', { name: 'Log' })).toBeOnTheScreen();
+});
+
 it('stores an elimination bout to 15 with a duration of nine minutes', async () => {
   const { readNewestLog } = await openResultEntry();
 

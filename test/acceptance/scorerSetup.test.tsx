@@ -34,7 +34,7 @@ describe('scorer setup', () => {
   it.each([
     ['Foil', 'Pool', 'Touches stop the clock. Ties go to priority.'],
     ['Foil', 'Elimination', 'Pool rules, plus one-minute breaks.'],
-    ['Sabre', 'Elimination', 'Pool rules, plus breaks. The first is at 8.'],
+    ['Sabre', 'Elimination', 'Pool rules. First break at a score of 8.'],
   ])('explains %s %s in one line', async (weaponName, formatName, expectedText) => {
     await renderScorer();
 

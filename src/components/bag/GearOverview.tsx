@@ -12,7 +12,7 @@ import { formatCount } from '../../i18n/formatNumber';
 import { spacing } from '../../theme';
 import { NameHeading } from '../common/NameHeading';
 import { Card, Divider, Notice, Statistic, Text } from '../ui';
-import { ConditionBadge } from './ConditionBadge';
+import { ConditionButton } from './ConditionButton';
 import { GearTile } from './GearTile';
 
 function LifetimeNotice({ history }: { history: GearHistory }): ReactElement {
@@ -52,7 +52,7 @@ export function GearOverview({ history }: { history: GearHistory }): ReactElemen
               item.weapon && t(`fencing.weapons.${item.weapon}`),
             ])}
           </Text>
-          <ConditionBadge condition={item.condition} />
+          <ConditionButton item={item} />
         </View>
       </View>
       <Divider />

@@ -54,13 +54,11 @@ export function GearPicker({ weapon, logId, value, onChange }: GearPickerProps):
             />
           );
         })}
-        {items.length === 0 && (
-          <Chip
-            text={t('bag.addGear')}
-            leadingIcon="add"
-            onPress={() => navigation.navigate('GearEditor')}
-          />
-        )}
+        <Chip
+          text={t('bag.addGear')}
+          leadingIcon="add"
+          onPress={() => navigation.navigate('GearEditor')}
+        />
       </ChipGroup>
       {brokenItems.length > 0 && (
         <Text variant="caption" color="warning">

@@ -15,10 +15,16 @@ interface OpponentFieldProps extends Pick<
   'label' | 'value' | 'onChangeText' | 'ref' | 'autoFocus' | 'onSubmitEditing'
 > {
   isTooLong: boolean;
+  /** Receives the name of a pressed suggestion. Defaults to filling or clearing the input. */
+  onSelectSuggestion?(name: string): void;
 }
 
 /** A name input that suggests recent opponents, or those that match the partly typed name. */
-export function OpponentField({ isTooLong, ...props }: OpponentFieldProps): ReactElement {
+export function OpponentField({
+  isTooLong,
+  onSelectSuggestion,
+  ...props
+}: OpponentFieldProps): ReactElement {
   const { value, onChangeText } = props;
   const { t } = useTranslation();
   const logs = useLogbook((logbook) => logbook.logs);
@@ -29,6 +35,11 @@ export function OpponentField({ isTooLong, ...props }: OpponentFieldProps): Reac
     () => getRecentOpponents(logs, searchOpponents(opponents, query), SUGGESTION_COUNT),
     [logs, opponents, query],
   );
+
+  function selectSuggestion(name: string): void {
+    if (onSelectSuggestion) onSelectSuggestion(name);
+    else onChangeText(name === selectedOpponent?.name ? '' : name);
+  }
 
   return (
     <View style={styles.field}>
@@ -43,18 +54,15 @@ export function OpponentField({ isTooLong, ...props }: OpponentFieldProps): Reac
       />
       {suggestions.length > 0 && (
         <ChipScroller>
-          {suggestions.map((opponent) => {
-            const isSelected = opponent === selectedOpponent;
-            return (
-              <Chip
-                key={opponent.id}
-                role="radio"
-                text={opponent.name}
-                isSelected={isSelected}
-                onPress={() => onChangeText(isSelected ? '' : opponent.name)}
-              />
-            );
-          })}
+          {suggestions.map((opponent) => (
+            <Chip
+              key={opponent.id}
+              role="radio"
+              text={opponent.name}
+              isSelected={opponent === selectedOpponent}
+              onPress={() => selectSuggestion(opponent.name)}
+            />
+          ))}
         </ChipScroller>
       )}
     </View>

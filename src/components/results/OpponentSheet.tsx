@@ -39,6 +39,7 @@ export function OpponentSheet({ onSubmit, onClose }: OpponentSheetProps): ReactE
             isTooLong={isTooLong}
             autoFocus
             onChangeText={field.onChange}
+            onSelectSuggestion={onSubmit}
             onSubmitEditing={submitName}
           />
         )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoutStatus } from '../../domain/bout/state';
 import { inheritLocationAndGear } from '../../domain/log/day';
+import type { LogDraft } from '../../domain/log/draft';
 import type { BoutLog } from '../../domain/log/log';
 import { showToast } from '../../hooks/showToast';
 import { useActions, useStores } from '../../hooks/useAppStore';
@@ -26,9 +27,12 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
   const isGuarded = usePressGuard();
   const { opponentName } = status;
 
+  function buildDraft(): LogDraft {
+    return { log: inheritLocationAndGear(log, logbook.getState()), opponentName };
+  }
+
   async function saveBout(): Promise<void> {
-    const completeLog = inheritLocationAndGear(log, logbook.getState());
-    const isSaved = await saveLog({ log: completeLog, opponentName });
+    const isSaved = await saveLog(buildDraft());
     if (isSaved) showToast('success', t('scorer.result.saved'));
   }
 
@@ -60,7 +64,7 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
           variant="inverse"
           size={mainButtonSize}
           isDisabled={isGuarded}
-          onPress={() => navigation.navigate('LogEditor', { draft: { log, opponentName } })}
+          onPress={() => navigation.navigate('LogEditor', { draft: buildDraft() })}
           fillsRow
         />
       </ControlRow>

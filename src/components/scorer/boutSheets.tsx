@@ -4,7 +4,7 @@ import type { BoutStatus } from '../../domain/bout/state';
 import { calculateScore, FENCERS, hasDoubleTouches, type TouchSide } from '../../domain/bout/touch';
 import { useActions } from '../../hooks/useAppStore';
 import { formatScore } from '../../i18n/formatNumber';
-import { ActionSheet, ConfirmSheet, Sheet, type IconName } from '../ui';
+import { ActionSheet, Button, ConfirmSheet, Sheet, type IconName } from '../ui';
 import { getSideNames } from './sideNames';
 import { TouchList } from './TouchList';
 
@@ -51,7 +51,11 @@ export function WithdrawalSheet({ status, onClose }: BoutSheetProps): ReactEleme
 export function TouchListSheet({ status, onClose }: BoutSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('scorer.touches.title')} onClose={onClose}>
+    <Sheet
+      title={t('scorer.touches.title')}
+      footer={<Button label={t('common.done')} variant="secondary" onPress={onClose} />}
+      onClose={onClose}
+    >
       <TouchList status={status} />
     </Sheet>
   );

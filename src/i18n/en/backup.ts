@@ -64,7 +64,7 @@ export const backup = {
     confirm: 'Replace all data',
     replacing: 'Replacing…',
     done: 'Backup restored',
-    undoHint: 'You can undo until you leave',
+    undoHint: 'You can undo until you leave Settings',
     undo: 'Undo',
     undone: 'Restore undone',
     undoneDetail: 'Everything is back as it was.',

@@ -11,7 +11,7 @@ export const scorer = {
       practice: 'The clock keeps running. A tie is a draw.',
       onePeriod: 'Touches stop the clock. Ties go to priority.',
       periods: 'Pool rules, plus one-minute breaks.',
-      sabrePeriods: 'Pool rules, plus breaks. The first is at {{breakScore}}.',
+      sabrePeriods: 'Pool rules. First break at a score of {{breakScore}}.',
     },
     target: 'Target touches',
     boutTime: 'Bout time',

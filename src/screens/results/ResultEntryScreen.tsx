@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriorityWinnerField } from '../../components/common/PriorityWinnerField';
+import { useDiscardGuard } from '../../components/common/useDiscardGuard';
 import { Footer, Screen, ScrollContent, StackHeader } from '../../components/layout';
 import { BoutGroupCard } from '../../components/results/BoutGroupCard';
 import { OpponentChips } from '../../components/results/OpponentChips';
@@ -23,9 +24,11 @@ export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>): ReactE
   const { settings, dayMs, opponentName, score, changeScore } = entry;
   const { logs } = useFocusedLogbook();
   const { boutGroups } = useMemo(() => summarizeDay(getLogsOfDay(logs, dayMs)), [logs, dayMs]);
+  const hasBothScores = score.myScore !== null && score.oppScore !== null;
+  const { discardSheet } = useDiscardGuard(hasBothScores);
 
   const isSpaceLimited = isCompact || settings.target > MAX_SINGLE_ROW_TARGET;
-  const isLevel = score.myScore !== null && score.myScore === score.oppScore;
+  const isLevel = hasBothScores && score.myScore === score.oppScore;
 
   return (
     <Screen>
@@ -70,6 +73,7 @@ export function ResultEntryScreen({ route }: ScreenProps<'ResultEntry'>): ReactE
       <Footer>
         <SaveResultButton score={score} onSave={entry.saveResult} />
       </Footer>
+      {discardSheet}
     </Screen>
   );
 }
