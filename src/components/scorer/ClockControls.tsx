@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BoutState } from '../../domain/bout/state';
 import { useActions } from '../../hooks/useAppStore';
-import { Button } from '../ui';
+import { Button, DoubleTapGuard, usePressGuard } from '../ui';
 import { ControlRow } from './ControlRow';
-import { usePressGuard } from './usePressGuard';
 import { useScorerLayout } from './useScorerLayout';
 
 function SkipBreakButton(): ReactElement {
@@ -50,6 +49,7 @@ export function ClockControls({ state }: { state: BoutState }): ReactElement {
           fillsRow
         />
       )}
+      {state !== 'break' && <DoubleTapGuard />}
     </ControlRow>
   );
 }

@@ -5,11 +5,10 @@ import type { BoutStatus } from '../../domain/bout/state';
 import { FENCERS, type Fencer } from '../../domain/bout/touch';
 import { useActions } from '../../hooks/useAppStore';
 import { fencerColors } from '../../theme';
-import { Button, Dot, Text } from '../ui';
+import { Button, Dot, Text, usePressGuard } from '../ui';
 import { ControlRow } from './ControlRow';
 import { MarkerButton } from './MarkerButton';
 import { getSideNames } from './sideNames';
-import { usePressGuard } from './usePressGuard';
 import { useScorerLayout } from './useScorerLayout';
 
 function pickRandomFencer(): Fencer {

@@ -7,10 +7,9 @@ import type { LogDraft } from '../../domain/log/draft';
 import type { BoutLog } from '../../domain/log/log';
 import { showToast } from '../../hooks/showToast';
 import { useActions, useStores } from '../../hooks/useAppStore';
-import { Button } from '../ui';
+import { Button, usePressGuard } from '../ui';
 import { ControlRow } from './ControlRow';
 import { UndoButton } from './UndoButton';
-import { usePressGuard } from './usePressGuard';
 import { useScorerLayout } from './useScorerLayout';
 
 interface ResultControlsProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../hooks/useAppStore';
 import { spacing } from '../../theme';
-import { IconButton, Text } from '../ui';
+import { DoubleTapGuard, IconButton, Text } from '../ui';
 
 const BUTTON_SIZES = { regular: { main: 84, side: 64 }, compact: { main: 64, side: 52 } };
 
@@ -72,6 +72,7 @@ export function SessionControls({
         isDisabled={!isStarted}
         onPress={() => sendSessionCommand('skip')}
       />
+      {isStarted && <DoubleTapGuard />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, useCallback, useState, type ReactElement, type ReactNode
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { durationsMs } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Shows or updates the sheet with `id`, or removes it if `panel` is null. */
 type SetSheet = (id: string, panel: ReactElement | null) => void;
@@ -16,8 +17,10 @@ export const SheetHostContext = createContext<SetSheet>(() => {
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [panelsById, setPanelsById] = useState(new Map<string, ReactElement>());
+  const [hasShownSheet, setHasShownSheet] = useState(false);
 
   const setSheet = useCallback<SetSheet>((id, panel) => {
+    setHasShownSheet(true);
     setPanelsById((previous) => {
       const next = new Map(previous);
       if (panel) next.set(id, panel);
@@ -41,6 +44,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           {panel}
         </Animated.View>
       ))}
+      {/* The key restarts the guard whenever a sheet opens or closes. */}
+      {hasShownSheet && <DoubleTapGuard key={[...panelsById.keys()].join()} />}
     </SheetHostContext>
   );
 }

@@ -8,6 +8,7 @@ import { EndedBout } from '../../components/scorer/EndedBout';
 import { ScoringBox } from '../../components/scorer/ScoringBox';
 import { SetupForm } from '../../components/scorer/SetupForm';
 import { useScorerLayout } from '../../components/scorer/useScorerLayout';
+import { DoubleTapGuard } from '../../components/ui';
 import { getBoutStatus } from '../../domain/bout/state';
 import { useLiveRecords } from '../../hooks/useAppStore';
 import { spacing } from '../../theme';
@@ -22,6 +23,7 @@ export function ScorerScreen(): ReactElement {
       <Screen>
         <TabHeader title={t('scorer.title')} />
         <SetupForm />
+        <DoubleTapGuard />
       </Screen>
     );
   }
