@@ -69,6 +69,15 @@ it('keeps the score after a failed write', async () => {
   expect(screen.getByRole('button', { name: 'Save 3–5 defeat' })).toBeEnabled();
 });
 
+it('hides the confirmation toast when it is pressed', async () => {
+  await openResultEntry();
+  await saveScore(5, 2);
+
+  await pressButton('Dismiss: Saved 5–2 victory');
+
+  expect(screen.queryByText('Saved 5–2 victory')).toBeNull();
+});
+
 it("adds a saved result to the day's figures", async () => {
   await openResultEntry({ logs: [buildBoutLog({ myScore: 5, oppScore: 1 })] });
 

@@ -1,22 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
+  Easing,
   FadeIn,
-  FadeInDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, radii, spacing, useTheme } from '../../theme';
 import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DISMISS_DISTANCE = 80;
+const SLIDE_TIMING = { duration: durationsMs.standard, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps {
   title: string;
@@ -37,14 +38,16 @@ export function SheetPanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const panelOffset = useSharedValue(useSafeAreaFrame().height);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: panelOffset.get() }] }));
+
+  useEffect(() => panelOffset.set(withTiming(0, SLIDE_TIMING)), [panelOffset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => panelOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      dragOffset.set(withTiming(0, { duration: durationsMs.fast }));
+      panelOffset.set(withTiming(0, SLIDE_TIMING));
       if (translationY > DISMISS_DISTANCE) onClose();
     });
 
@@ -65,36 +68,31 @@ export function SheetPanel({
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
         <Animated.View
-          entering={FadeInDown.duration(durationsMs.standard)}
-          style={styles.shrinkable}
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            {
+              backgroundColor: colors.surface,
+              paddingBottom: Math.max(insets.bottom, spacing.lg),
+            },
+            offsetStyle,
+          ]}
         >
-          <Animated.View
-            role="dialog"
-            aria-label={title}
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.panel,
-              {
-                backgroundColor: colors.surface,
-                paddingBottom: Math.max(insets.bottom, spacing.lg),
-              },
-              dragStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />
-                <Text role="heading" variant="heading" numberOfLines={3}>
-                  {title}
-                </Text>
-              </View>
-            </GestureDetector>
-            <SheetBody>
-              {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
-              {children}
-            </SheetBody>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />
+              <Text role="heading" variant="heading" numberOfLines={3}>
+                {title}
+              </Text>
+            </View>
+          </GestureDetector>
+          <SheetBody>
+            {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+            {children}
+          </SheetBody>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </>
@@ -104,7 +102,6 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   backdrop: { flexGrow: 1 },
-  shrinkable: { flexShrink: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
   header: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: radii.pill },

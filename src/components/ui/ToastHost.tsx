@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { radii, SCREEN_MARGIN, shadows, spacing, useTheme, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Clears the title bar, so that a toast never covers its buttons. */
 const TOP_OFFSET = 56;
@@ -21,12 +23,15 @@ function ToastCard({
   icon,
   iconColor,
 }: ToastCardProps): ReactElement | null {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   if (!text1) return null;
   const backgroundColor = isDark ? colors.surfaceVariant : colors.surface;
   return (
-    <View
+    <Touchable
+      label={t('common.dismiss', { message: text1 })}
       aria-hidden={!isVisible}
+      onPress={() => Toast.hide()}
       style={[styles.card, { backgroundColor, borderColor: colors.outline }]}
     >
       <Icon name={icon} size={24} color={iconColor} />
@@ -38,7 +43,7 @@ function ToastCard({
           </Text>
         ) : null}
       </View>
-    </View>
+    </Touchable>
   );
 }
 

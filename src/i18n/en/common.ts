@@ -7,6 +7,7 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   clear: 'Clear {{label}}',
+  dismiss: 'Dismiss: {{message}}',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   labelledValue: '{{label}}: {{value}}',
