@@ -88,6 +88,16 @@ describe('the result', () => {
     expect(readScore()).toBe('5–3');
   });
 
+  it('offers to discard a bout that has nothing to undo', async () => {
+    await renderBout();
+    await pressButton('End bout');
+
+    await pressButton('Discard');
+    await pressButton('Discard bout');
+
+    expect(screen.getByRole('button', { name: 'Start bout' })).toBeOnTheScreen();
+  });
+
   it('stays when the discard is not confirmed', async () => {
     await renderVictory();
 

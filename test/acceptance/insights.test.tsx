@@ -76,6 +76,17 @@ describe('self-ratings', () => {
     buildBoutLog({ startedAt: toUtcTimestamp('2027-01-03T10:00'), footwork: 5 }),
   ];
 
+  it.each([
+    ['follow the results if there is a bout', buildBoutLog, ['Results', 'Self-ratings']],
+    ['precede the results if there is no bout', buildTrainingLog, ['Self-ratings', 'Results']],
+  ])('%s', async (_description, buildLog, expectedTitles) => {
+    await openInsights([buildLog()]);
+
+    const headings = screen.getAllByRole('heading', { name: /^(Results|Self-ratings)$/ });
+
+    expect(headings.map((heading) => heading.props.children)).toEqual(expectedTitles);
+  });
+
   it('averages only the ratings that were given', async () => {
     await openInsights(logs);
 

@@ -21,7 +21,7 @@ import { RatingTrendCard } from './RatingTrendCard';
 
 const FILTER_BAR_INDEX = 1;
 
-/** The pinned filter bar applies to the Results section. The first and last cards ignore it. */
+/** The pinned filter bar applies to the Results section. The other two cards ignore it. */
 export function InsightsContent({
   logs,
   opponents,
@@ -44,6 +44,8 @@ export function InsightsContent({
     [logs, opponents, situationIndex, filter, todayMs],
   );
 
+  // Without bouts most result cards are empty, so the self-ratings precede them.
+  const hasBouts = logs.some((log) => log.kind === 'bout');
   const logCountText = t('insights.logCount', { count: logs.length });
   const matchCountText = t('insights.filters.matchCount', {
     matchCount: insights.logCount,
@@ -53,6 +55,7 @@ export function InsightsContent({
     <ScrollView ref={scrollRef} stickyHeaderIndices={[FILTER_BAR_INDEX]}>
       <View style={[CONTENT_STYLE, styles.aboveFilterBar]}>
         <ActivityCard activity={activity} />
+        {!hasBouts && <RatingTrendCard weeks={weeks} />}
         <SectionHeader
           title={t('insights.filters.title')}
           detail={insights.logCount < logs.length ? matchCountText : logCountText}
@@ -76,11 +79,15 @@ export function InsightsContent({
             />
           </EmptyCard>
         )}
-        <SectionHeader
-          title={t('insights.ratings.period')}
-          detail={t('insights.ratings.unfiltered')}
-        />
-        <RatingTrendCard weeks={weeks} />
+        {hasBouts && (
+          <>
+            <SectionHeader
+              title={t('insights.ratings.period')}
+              detail={t('insights.ratings.unfiltered')}
+            />
+            <RatingTrendCard weeks={weeks} />
+          </>
+        )}
       </View>
     </ScrollView>
   );

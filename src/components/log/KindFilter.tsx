@@ -11,15 +11,17 @@ const MIN_EXPANDED_WIDTH = 390;
 
 interface KindFilterProps {
   value: LogFilter['kind'];
+  /** Shows a single menu chip at any width. */
+  isSpaceLimited: boolean;
   onChange(kind: LogFilter['kind']): void;
 }
 
-export function KindFilter({ value, onChange }: KindFilterProps): ReactElement {
+export function KindFilter({ value, isSpaceLimited, onChange }: KindFilterProps): ReactElement {
   const { t } = useTranslation();
-  const isCollapsed = useScaledWidth() < MIN_EXPANDED_WIDTH;
+  const isNarrow = useScaledWidth() < MIN_EXPANDED_WIDTH;
   const options = buildOptions(KINDS, (kind) => t(`log.filter.kinds.${kind ?? 'all'}`));
 
-  if (isCollapsed) {
+  if (isNarrow || isSpaceLimited) {
     return (
       <MenuChip
         label={t('log.filter.kind')}

@@ -24,7 +24,11 @@ export function LogFilterBar({ filter, onChange }: LogFilterBarProps): ReactElem
         onChangeText={(query) => onChange({ ...filter, query })}
       />
       <ChipGroup>
-        <KindFilter value={filter.kind} onChange={(kind) => onChange({ ...filter, kind })} />
+        <KindFilter
+          value={filter.kind}
+          isSpaceLimited={filter.tag !== null}
+          onChange={(kind) => onChange({ ...filter, kind })}
+        />
         <MenuChip<Weapon | null>
           label={t('fencing.weapon')}
           text={filter.weapon === null ? t('fencing.weapon') : undefined}

@@ -9,6 +9,7 @@ import { showToast } from '../../hooks/showToast';
 import { useActions, useStores } from '../../hooks/useAppStore';
 import { Button, usePressGuard } from '../ui';
 import { ControlRow } from './ControlRow';
+import { DiscardButton } from './DiscardButton';
 import { UndoButton } from './UndoButton';
 import { useScorerLayout } from './useScorerLayout';
 
@@ -38,7 +39,7 @@ export function ResultControls({ status, log }: ResultControlsProps): ReactEleme
   return (
     <>
       <ControlRow>
-        <UndoButton status={status} />
+        {status.canUndo ? <UndoButton status={status} /> : <DiscardButton status={status} />}
         <Button
           label={t('scorer.result.saveAndNext')}
           variant="secondary"

@@ -117,6 +117,7 @@ export const scorer = {
     behind: 'you trail {{name}} {{record}}',
     level: 'now {{record}} with {{name}}',
     resume: 'Resume bout',
+    discard: 'Discard',
     createLog: 'Create log',
     saveAndNext: 'Save and next bout',
     saved: 'Bout saved',
