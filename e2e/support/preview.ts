@@ -29,11 +29,18 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Playwright retries an intercepted click at other scroll positions, which would alter captures. */
+async function waitForDoubleTapGuard(page: Page) {
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
+  await waitForDoubleTapGuard(page);
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function selectOption(page: Page, name: string | RegExp) {
+  await waitForDoubleTapGuard(page);
   await page.getByRole('radio', { name, exact: true }).click();
 }
 

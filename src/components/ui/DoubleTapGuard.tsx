@@ -10,5 +10,6 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  */
 export function DoubleTapGuard(): ReactElement | null {
   const isGuarded = usePressGuard(DOUBLE_TAP_TIMEOUT_MS);
-  return isGuarded ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  if (!isGuarded) return null;
+  return <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }
