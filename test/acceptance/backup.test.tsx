@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildBackupText, buildRawBackupText, LINKED_LOGBOOK } from '../builders/backup';
-import { buildBoutLog, buildOpponent } from '../builders/records';
+import { buildBoutLog, buildOpponent, buildTemplate } from '../builders/records';
 import { pressButton } from '../support/interactions';
 import { readStoredLogbook } from '../support/launchStore';
 import { deleteAllData, previewRestore, renderSettings, restoreText } from '../support/settings';
@@ -101,6 +101,7 @@ describe('restore preview', () => {
       '1 opponent is merged with another of the same name.',
       { opponents: [buildOpponent(), buildOpponent()] },
     ],
+    ['1 empty template gets a first segment.', { templates: [buildTemplate({ segments: [] })] }],
   ])('says "%s"', async (expectedText, backupLogbook) => {
     const services = await renderSettings({ logbook: LINKED_LOGBOOK });
 

@@ -210,6 +210,19 @@ describe('maintenance', () => {
     expect(screen.getByText(/^No maintenance yet/)).toBeOnTheScreen();
   });
 
+  it('stores a backdated entry at noon', async () => {
+    const { dateTimePicker, storage } = await openGlove();
+    dateTimePicker.open.mockResolvedValue(new Date('2027-01-04T10:42'));
+    await pressButton('Add maintenance');
+
+    await pressButton('Date: Today');
+    await pressButton('Save');
+
+    expect((await readStoredLogbook(storage)).gear[0].maintenance).toMatchObject([
+      { date: '2027-01-04T12:00:00.000Z' },
+    ]);
+  });
+
   it('refuses a future date', async () => {
     const { dateTimePicker } = await openGlove();
     dateTimePicker.open.mockResolvedValue(new Date('2027-01-10T10:42'));

@@ -109,6 +109,20 @@ it('selects the gear of the last log with the same weapon in one press', async (
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Club mask');
 });
 
+it('takes the last gear from before an edited log, not from after it', async () => {
+  const gear = [MASK, buildGearItem({ id: 'glove', name: 'New glove' })];
+  const logs = [
+    buildTrainingLog({ gearIds: ['glove'], startedAt: '2027-01-08T09:00:00.000Z' }),
+    buildTrainingLog({ focus: 'Lunges', startedAt: '2027-01-07T09:00:00.000Z' }),
+    buildTrainingLog({ gearIds: ['mask'], startedAt: '2027-01-06T09:00:00.000Z' }),
+  ];
+  await openStoredLog({ gear, logs });
+
+  await pressButton('Same gear as last time');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Club mask');
+});
+
 it('marks an item that needs repair', async () => {
   await openNewLog({ gear: [{ ...MASK, condition: 'needs_repair' }] });
 

@@ -2,7 +2,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Log } from '../../src/domain/log/log';
 import {
-  buildBoutLogs,
   buildBoutWithTouches,
   DRAW,
   LOSS,
@@ -10,7 +9,7 @@ import {
   toUtcTimestamp,
   WIN,
 } from '../builders/insights';
-import { buildBoutLog, buildOpponent, buildTrainingLog } from '../builders/records';
+import { buildBoutLog, buildBoutLogs, buildOpponent, buildTrainingLog } from '../builders/records';
 import { buildStorage } from '../builders/storage';
 import { createFakeServices } from '../fakes/services';
 import { openTab, pressButton, selectOption } from '../support/interactions';

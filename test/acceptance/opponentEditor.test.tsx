@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildBoutLogs } from '../builders/insights';
-import { buildBoutLog, buildOpponent } from '../builders/records';
+import { buildBoutLog, buildBoutLogs, buildOpponent } from '../builders/records';
 import { fillField, pressButton, selectOption } from '../support/interactions';
 import { readStoredLogbook } from '../support/launchStore';
 import { renderOpponentDetail } from '../support/opponents';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildBoutLogs, LOSS, WIN } from '../builders/insights';
-import { buildBoutLog, buildOpponent } from '../builders/records';
+import { LOSS, WIN } from '../builders/insights';
+import { buildBoutLog, buildBoutLogs, buildOpponent } from '../builders/records';
 import { fillField, openTab, pressButton, selectOption } from '../support/interactions';
 import { readStoredLogbook } from '../support/launchStore';
 import { fillScores } from '../support/log';

@@ -12,10 +12,6 @@ export function toUtcTimestamp(localDateTime: string): string {
   return new Date(localDateTime).toISOString();
 }
 
-export function buildBoutLogs(logCount: number, overrides: Partial<BoutLog> = {}): BoutLog[] {
-  return Array.from({ length: logCount }, () => buildBoutLog(overrides));
-}
-
 /** Builds a bout whose score is the sum of its touches. */
 export function buildBoutWithTouches(
   sides: Touch['side'][],

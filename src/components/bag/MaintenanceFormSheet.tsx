@@ -9,6 +9,8 @@ import {
   maintenanceSchema,
   type Maintenance,
 } from '../../domain/gear/gearItem';
+import { getMaintenanceTimestamp } from '../../domain/gear/history';
+import { useServices } from '../../hooks/useServices';
 import { useTodayMs } from '../../hooks/useTodayMs';
 import { DateTimeField } from '../common/DateTimeField';
 import { buildOptions, ChoiceChips, Field, FormSheet, FormTextField, Icon, ListRow } from '../ui';
@@ -28,6 +30,7 @@ export function MaintenanceFormSheet({
   onClose,
 }: MaintenanceFormSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const latestDate = endOfDay(useTodayMs()).toISOString();
   const schema = maintenanceSchema.refine(({ date }) => date <= latestDate, { path: ['date'] });
   const { control, handleSubmit, formState } = useForm({
@@ -69,7 +72,7 @@ export function MaintenanceFormSheet({
             mode="date"
             value={field.value}
             error={fieldState.invalid ? t('bag.maintenance.futureDateError') : undefined}
-            onChange={field.onChange}
+            onChange={(date) => field.onChange(getMaintenanceTimestamp(date, clock.getTimeMs()))}
           />
         )}
       />

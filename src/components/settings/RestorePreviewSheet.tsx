@@ -25,7 +25,7 @@ export function RestorePreviewSheet({
 }: RestorePreviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isReplacing, setIsReplacing] = useState(false);
-  const { logbook, exportedAt, unlinkedLogCount, mergedOpponentCount } = backup;
+  const { logbook, exportedAt, unlinkedLogCount, mergedOpponentCount, emptyTemplateCount } = backup;
   const { missingLogCount, editedLogCount } = useMemo(
     () => calculateRestoreLosses(currentLogbook.logs, logbook.logs),
     [currentLogbook, logbook],
@@ -39,6 +39,7 @@ export function RestorePreviewSheet({
   const repairs = [
     unlinkedLogCount > 0 && t('backup.restore.unlinkedLogs', { count: unlinkedLogCount }),
     mergedOpponentCount > 0 && t('backup.restore.mergedOpponents', { count: mergedOpponentCount }),
+    emptyTemplateCount > 0 && t('backup.restore.emptyTemplates', { count: emptyTemplateCount }),
   ].filter(Boolean);
 
   async function replaceData(): Promise<void> {

@@ -40,16 +40,16 @@ function hasUniqueIds(records: readonly Identified[]): boolean {
 }
 
 /** A session needs at least one segment. The added one is labelled with the template's name. */
-function addSegmentIfEmpty(template: Template): Template {
+export function addSegmentIfEmpty(template: Template): Template {
   if (template.segments.length > 0) return template;
   const label = truncateText(template.name, MAX_SEGMENT_LABEL_LENGTH);
   const seconds = DEFAULT_SEGMENT_SECONDS.work;
   return { ...template, segments: [{ id: template.id, label, seconds, kind: 'work' }] };
 }
 
-export const backupTemplateSchema = templateSchema
-  .extend({ segments: z.array(segmentSchema).max(MAX_SEGMENT_COUNT).refine(hasUniqueIds) })
-  .transform(addSegmentIfEmpty);
+export const backupTemplateSchema = templateSchema.extend({
+  segments: z.array(segmentSchema).max(MAX_SEGMENT_COUNT).refine(hasUniqueIds),
+});
 
 export const backupGearItemSchema = gearItemSchema.omit({ unloggedUsageCount: true }).extend({
   maintenance: gearItemSchema.shape.maintenance.refine(hasUniqueIds),

@@ -7,6 +7,7 @@ import type { Identified } from '../records';
 import { BackupError } from './BackupError';
 import { extractJson } from './extractJson';
 import {
+  addSegmentIfEmpty,
   BACKUP_SCHEMA_VERSION,
   backupGearItemSchema,
   backupTemplateSchema,
@@ -27,6 +28,8 @@ export interface Backup {
   unlinkedLogCount: number;
   /** The number of opponents that were merged into another with a matching name. */
   mergedOpponentCount: number;
+  /** The number of templates that had no segment and were given one. */
+  emptyTemplateCount: number;
 }
 
 const versionedSchema = z.looseObject({ schemaVersion: z.unknown().nonoptional() });
@@ -84,12 +87,13 @@ export async function parseBackup(
   return {
     exportedAt: envelope.exportedAt,
     logbook: {
-      templates,
+      templates: templates.map(addSegmentIfEmpty),
       logs: sortLogs(logs),
       opponents,
       gear: convertGearFromBackup(gear, logs),
     },
     unlinkedLogCount,
     mergedOpponentCount: backupOpponents.length - opponents.length,
+    emptyTemplateCount: templates.filter(({ segments }) => segments.length === 0).length,
   };
 }

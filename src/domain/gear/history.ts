@@ -1,3 +1,6 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { toTimestamp } from '../fields';
+import { getNoonMs } from '../log/day';
 import type { Log } from '../log/log';
 import type { GearItem, Maintenance } from './gearItem';
 import { calculateGearUsage, type GearUsage } from './usage';
@@ -38,4 +41,10 @@ export function calculateGearHistory(item: GearItem, logs: readonly Log[]): Gear
 /** True if `action` can fix `item`, so that its condition should be reviewed. */
 export function isRepairOfBrokenItem(item: GearItem, action: Maintenance['action']): boolean {
   return item.condition === 'needs_repair' && (action === 'repair' || action === 'replace_part');
+}
+
+/** An entry for another day is at noon, so that evening's logs count as uses since it. */
+export function getMaintenanceTimestamp(selectedDate: string, nowMs: number): string {
+  if (isSameDay(selectedDate, nowMs)) return toTimestamp(nowMs);
+  return toTimestamp(getNoonMs(selectedDate));
 }

@@ -20,14 +20,14 @@ export function removeRetiredGearIds(
   return gearIds.filter((gearId) => gear.some((item) => item.id === gearId && !isRetired(item)));
 }
 
-/** Returns the gear of the newest other log that has `weapon` and any gear. */
+/** Returns the gear of the last log before the current one that has `weapon` and any gear. */
 export function findLastGearIds(
   logs: readonly Log[],
   weapon: Weapon,
   currentLogId: string,
 ): string[] {
-  const lastLog = logs.find(
-    (log) => log.weapon === weapon && log.gearIds.length > 0 && log.id !== currentLogId,
-  );
+  // An unsaved log has the index -1, so every stored log is earlier.
+  const earlierLogs = logs.slice(logs.findIndex((log) => log.id === currentLogId) + 1);
+  const lastLog = earlierLogs.find((log) => log.weapon === weapon && log.gearIds.length > 0);
   return lastLog?.gearIds ?? [];
 }

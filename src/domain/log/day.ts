@@ -5,6 +5,12 @@ import type { Logbook } from '../logbook';
 import { getLogsInInterval } from './interval';
 import type { BoutLog, Log } from './log';
 
+const NOON_HOUR = 12;
+
+export function getNoonMs(day: number | string): number {
+  return startOfDay(day).setHours(NOON_HOUR);
+}
+
 /** Returns the logs of the local day that contains `timeMs`. `logs` is sorted newest first. */
 export function getLogsOfDay(logs: readonly Log[], timeMs: number): Log[] {
   return getLogsInInterval(logs, startOfDay(timeMs), endOfDay(timeMs));

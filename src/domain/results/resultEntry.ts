@@ -1,10 +1,8 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { isSameDay } from 'date-fns/isSameDay';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { Fencer } from '../bout/touch';
 import type { Weapon } from '../fields';
-import { getLogsOfDay } from '../log/day';
+import { getLogsOfDay, getNoonMs } from '../log/day';
 import { decideByPriority } from '../log/decision';
 import { createBoutLog } from '../log/draft';
 import type { BoutLog, Log, Stage } from '../log/log';
@@ -14,7 +12,6 @@ const STANDARD_TARGETS = [5, 10, 15];
 const STAGE_TARGETS: Partial<Record<Stage, number>> = { pool: 5, de: 15, final: 15 };
 const TOUCHES_PER_PERIOD = 5;
 const MINUTES_PER_PERIOD = 3;
-const NOON_HOUR = 12;
 
 /** The values that stay the same from one entered result to the next. */
 export interface ResultSettings {
@@ -54,7 +51,7 @@ export function inferResultSettings(dayLogs: readonly Log[]): ResultSettings | n
 export function getResultStartMs(logs: readonly Log[], dayMs: number, nowMs: number): number {
   if (isSameDay(dayMs, nowMs)) return nowMs;
   const [lastLog] = getLogsOfDay(logs, dayMs);
-  if (!lastLog) return setHours(startOfDay(dayMs), NOON_HOUR).getTime();
+  if (!lastLog) return getNoonMs(dayMs);
   const lastLogEndMs = Date.parse(lastLog.startedAt) + lastLog.durationMin * MS_PER_MINUTE;
   return Math.min(lastLogEndMs, endOfDay(dayMs).getTime());
 }

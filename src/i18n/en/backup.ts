@@ -61,6 +61,8 @@ export const backup = {
       '{{count, number}} logs will lose their links to missing gear, templates or opponents.',
     mergedOpponents_one: '{{count}} opponent is merged with another of the same name.',
     mergedOpponents_other: '{{count, number}} opponents are merged with others of the same name.',
+    emptyTemplates_one: '{{count}} empty template gets a first segment.',
+    emptyTemplates_other: '{{count, number}} empty templates each get a first segment.',
     confirm: 'Replace all data',
     replacing: 'Replacing…',
     done: 'Backup restored',
