@@ -3,6 +3,8 @@ import { memoizeFunction } from './memoize';
 // Soft hyphen, zero-width spaces, direction marks and word joiner: invisible in pasted text.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const APOSTROPHES = /[\u2018\u2019\u02BC\u2032`\u00B4]/g;
+/** Anything except printable ASCII with single spaces and no backtick. */
+const NEEDS_NORMALIZATION = /[^ -_a-~]| {2}/;
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
@@ -47,6 +49,8 @@ export const getMatchKey = memoizeFunction(foldText, new Map());
 
 /** The match key without accents, for substring search. */
 export function getSearchKey(text: string): string {
+  // Most notes are plain ASCII, and Unicode normalisation is slow on Hermes.
+  if (!NEEDS_NORMALIZATION.test(text)) return text.trim().toLowerCase();
   return foldText(text)
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')

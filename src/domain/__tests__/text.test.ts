@@ -32,6 +32,9 @@ describe('getSearchKey', () => {
     ['Søren', 'soren'],
     ['Łukasz', 'lukasz'],
     ['Weiß', 'weiss'],
+    [' City OPEN ', 'city open'],
+    ['City  Open', 'city open'],
+    ['O`Neill', "o'neill"],
   ])('maps %s to %s', (text, expected) => {
     expect(getSearchKey(text)).toBe(expected);
   });

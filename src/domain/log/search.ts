@@ -4,11 +4,10 @@ import { getCachedSearchKey, getSearchKey } from '../text';
 import type { Log } from './log';
 
 function buildSearchText(log: Log): string {
-  const labels = [log.location, log.kind === 'training' ? log.focus : null, ...log.tags];
   let searchText = log.notes === null ? '' : getSearchKey(log.notes);
-  for (const label of labels) {
-    if (label !== null) searchText += ` ${getCachedSearchKey(label)}`;
-  }
+  if (log.location) searchText += ` ${getCachedSearchKey(log.location)}`;
+  if (log.kind === 'training' && log.focus) searchText += ` ${getCachedSearchKey(log.focus)}`;
+  for (const tag of log.tags) searchText += ` ${getCachedSearchKey(tag)}`;
   return searchText;
 }
 
