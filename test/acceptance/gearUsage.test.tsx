@@ -117,6 +117,7 @@ it('takes the last gear from before an edited log, not from after it', async () 
     buildTrainingLog({ gearIds: ['mask'], startedAt: '2027-01-06T09:00:00.000Z' }),
   ];
   await openStoredLog({ gear, logs });
+  await pressButton('Edit log');
 
   await pressButton('Same gear as last time');
 
